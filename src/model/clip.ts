@@ -1,0 +1,28 @@
+export const NOTE_LIMIT = 5000;
+
+export type Clip = {
+  id: string;
+  arxivId: string;
+  /** The version that was clipped. It never changes. */
+  version: number;
+  pageNumber: number;
+  /** The page as displayed, in PDF points: cropped and rotated. */
+  pageWidth: number;
+  pageHeight: number;
+  pageImagePath: string;
+  thumbnailPath: string;
+  note: string;
+  createdAt: number;
+  updatedAt: number;
+};
+
+export type ClippedPage = Pick<Clip, "arxivId" | "version" | "pageNumber">;
+
+/** What the reader takes from a page: two JPEGs, its text and its size in points. */
+export type PageCapture = {
+  image: Uint8Array;
+  thumbnail: Uint8Array;
+  text: string;
+  width: number;
+  height: number;
+};

@@ -1,0 +1,1 @@
+export type Entitlement = { productId: string; active: boolean; expiresAt: number | null };

@@ -1,0 +1,38 @@
+import type { ComponentType } from "react";
+
+import type { BackupStore } from "./backupStore";
+import type { Billing } from "./billing";
+import type { Clock } from "./clock";
+import type { FileStore } from "./files";
+import type { Network } from "./network";
+import type { PagerProps } from "./pager";
+import type { PdfEngineProps } from "./pdfEngine";
+import type { Sharing } from "./sharing";
+import type { SqlConnection } from "./sql";
+import type { WebPageProps } from "./webPage";
+
+export type KeyValueStore = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+};
+
+/** Everything that an entry point hands to the app. */
+export type Services = {
+  connectSql(): Promise<SqlConnection>;
+  keyValues: KeyValueStore;
+  files: FileStore;
+  network: Network;
+  clock: Clock;
+  newId(): string;
+  sharing: Sharing;
+  /** The haptic that marks a long press. */
+  thump(): void;
+  deviceName: string;
+  backupStore: BackupStore;
+  /** Null in a build that sells nothing. */
+  billing: Billing | null;
+  Pager: ComponentType<PagerProps>;
+  WebPage: ComponentType<WebPageProps>;
+  PdfEngine: ComponentType<PdfEngineProps>;
+};
