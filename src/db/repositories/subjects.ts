@@ -1,0 +1,24 @@
+import type { Sql } from "../database";
+
+/** The followed codes, in the user's order. */
+export async function listFollowedSubjects(sql: Sql): Promise<string[]> {
+  const rows = await sql.all<{ code: string }>(
+    "SELECT code FROM followed_subjects ORDER BY position",
+  );
+  return rows.map(({ code }) => code);
+}
+
+export function saveFollowedSubjects(sql: Sql, codes: string[], now: number): Promise<void> {
+  const json = JSON.stringify(codes);
+  return sql.transaction(async (tx) => {
+    await tx.run(
+      "DELETE FROM followed_subjects WHERE code NOT IN (SELECT value FROM json_each(?))",
+      [json],
+    );
+    await tx.run(
+      `INSERT INTO followed_subjects (code, position, followed_at) SELECT value, key, ? FROM json_each(?) WHERE true
+       ON CONFLICT DO UPDATE SET position = excluded.position`,
+      [now, json],
+    );
+  });
+}
