@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { type TextInputProps, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { radius, space } from "../styles/tokens";
+import { Input } from "./Input";
+import { Text } from "./Text";
+
+type Props = TextInputProps & { label: string; error?: string | null };
+
+export function TextField({ label, error, style, ...props }: Props): ReactElement {
+  const refused = Boolean(error);
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" tone="second">
+        {label}
+      </Text>
+      <Input {...props} aria-label={label} style={[styles.box, refused && styles.refused, style]} />
+      {refused && (
+        <Text role="alert" variant="label" tone="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: { gap: space.xs },
+  box: { borderRadius: radius.card, paddingVertical: space.md },
+  refused: { borderColor: theme.colors.danger },
+}));

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from "react";
+
+import { useRuntime } from "./useRuntime";
+
+export function useOnline(): boolean {
+  const { network } = useRuntime();
+  return useSyncExternalStore(network.onChange, network.isOnline);
+}

@@ -1,0 +1,13 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { findPaper } from "../db/repositories/papers";
+import type { Paper } from "../model/paper";
+import { useStored } from "./useStored";
+
+export function useStoredPaper(arxivId: string): UseQueryResult<Paper | null> {
+  return useStored({
+    key: ["paper", arxivId],
+    tables: ["papers"],
+    read: (sql) => findPaper(sql, arxivId),
+  });
+}
