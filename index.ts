@@ -1,0 +1,26 @@
+import "./src/prelude";
+import { DevicePager } from "./src/device/DevicePager";
+import { DeviceWebPage } from "./src/device/DeviceWebPage";
+import { deviceFiles } from "./src/device/files";
+import { deviceNetwork } from "./src/device/network";
+import { portableServices } from "./src/device/portableServices";
+import { deviceSharing } from "./src/device/sharing";
+import { thump } from "./src/device/thump";
+import PdfEngine from "./src/pdf/PdfEngine";
+import { systemClock } from "./src/services/clock";
+import { start } from "./src/start";
+import { deviceBackupStore } from "./src/storage/deviceBackupStore";
+
+start({
+  ...portableServices,
+  files: deviceFiles,
+  network: deviceNetwork(),
+  clock: systemClock,
+  sharing: deviceSharing,
+  thump,
+  backupStore: deviceBackupStore(deviceFiles),
+  billing: null,
+  Pager: DevicePager,
+  WebPage: DeviceWebPage,
+  PdfEngine,
+});

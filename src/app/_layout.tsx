@@ -1,0 +1,2 @@
+export { AppShell as default } from "../shell/AppShell";
+export { RouteFailure as ErrorBoundary } from "../shell/RouteFailure";

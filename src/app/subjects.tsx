@@ -1,0 +1,2 @@
+export { SubjectsScreen as default } from "../feed/SubjectsScreen";
+export { RouteFailure as ErrorBoundary } from "../shell/RouteFailure";
