@@ -1,0 +1,1 @@
+export { deviceBackupStore as previewBackupStore } from "../../src/storage/deviceBackupStore";
