@@ -1,0 +1,40 @@
+import { expect } from "@playwright/test";
+
+export const button = (page, name) => page.getByRole("button", { name, exact: true });
+export const openTab = (page, name) => page.getByRole("tab", { name, exact: true }).click();
+export const toast = (page) => page.getByRole("status");
+export const feedRow = (page, subject, number) =>
+  page.getByTestId(new RegExp(`^feed-row:${subject}:${number}:`)).first();
+
+export async function follow(page, preview, ...subjects) {
+  await preview.open("/subjects");
+  for (const subject of subjects) {
+    await page.getByRole("textbox", { name: "Search subjects" }).fill(subject);
+    await page.getByTestId(`subject:${subject}`).click();
+  }
+  await button(page, "Done").click();
+}
+
+/** From the feed to the first page of that row's PDF. */
+export async function readPdf(page, subject, number) {
+  await feedRow(page, subject, number).click();
+  await button(page, "Read PDF").click();
+  await expect(page.getByTestId("pdf-page:1")).toBeInViewport();
+}
+
+export async function turnPages(page, from, to) {
+  for (let next = from + 1; next <= to; next++) {
+    await page.keyboard.press("ArrowRight");
+    await expect(page.getByTestId(`pdf-page:${next}`)).toBeInViewport({ ratio: 0.5 });
+  }
+}
+
+/** Clips the page that the reader shows. */
+export async function clipWithNote(page, note) {
+  await button(page, "Clip page").click();
+  await button(page, "Add note").click();
+  const field = page.getByRole("textbox", { name: "Note", exact: true });
+  await field.fill(note);
+  await button(page, "Save").click();
+  await expect(field).toBeHidden();
+}
