@@ -3,6 +3,8 @@ export const fonts = {
   italic: "Geist_400Regular_Italic",
   medium: "Geist_500Medium",
   mediumItalic: "Geist_500Medium_Italic",
+  /** Only for bold maths, where the weight carries meaning. */
+  bold: "Geist_700Bold",
   mono: "GeistMono_400Regular",
 } as const;
 

@@ -24,3 +24,15 @@ export function scriptedHosts() {
     },
   };
 }
+
+/** A scripted reply whose connection drops halfway through the usual body. */
+export async function cutShort(_url, sample) {
+  const reply = await sample();
+  const bytes = new Uint8Array(await reply.arrayBuffer());
+  const body = new ReadableStream({
+    start: (stream) => stream.enqueue(bytes.subarray(0, bytes.length >> 1)),
+    pull: (stream) =>
+      new Promise((resolve) => setTimeout(resolve, 20)).then(() => stream.error(new Error("cut"))),
+  });
+  return new Response(body, reply);
+}
