@@ -1,4 +1,6 @@
 import "./src/prelude";
+import { openURL } from "expo-linking";
+
 import { DevicePager } from "./src/device/DevicePager";
 import { DeviceWebPage } from "./src/device/DeviceWebPage";
 import { deviceFiles } from "./src/device/files";
@@ -17,6 +19,7 @@ start({
   network: deviceNetwork(),
   clock: systemClock,
   sharing: deviceSharing,
+  openLink: openURL,
   thump,
   backupStore: deviceBackupStore(deviceFiles),
   billing: null,

@@ -17,6 +17,7 @@ start({
   network: browserNetwork,
   clock: previewClock,
   sharing: browserSharing,
+  openLink: async (url) => window.open(url, "_blank", "noopener"),
   thump: () => {},
   backupStore: previewBackupStore(browserFiles),
   billing: localBilling(portableServices.keyValues, previewClock, browserNetwork),

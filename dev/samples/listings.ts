@@ -1,4 +1,4 @@
-import type { Day } from "../../src/model/day";
+import { type Day, shiftDay } from "../../src/model/day";
 import type { EntryKind, FeedEntry } from "../../src/model/listing";
 import {
   neighboursOf,
@@ -7,7 +7,6 @@ import {
   REVISION_DAYS,
   samplePaper,
   type SamplePaper,
-  shiftDay,
 } from "./papers";
 
 /** A subject's sample listing in arXiv's order: new, cross-lists, its own replacements, the others'. */

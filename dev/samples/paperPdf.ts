@@ -2,20 +2,8 @@ import { PDFDocument, type PDFFont, type PDFPage, StandardFonts } from "@cantoo/
 
 import { diceFor } from "./dice";
 import type { SamplePaper } from "./papers";
-import { sampleSentence } from "./prose";
+import { SAMPLE_SECTIONS, sampleParagraph } from "./prose";
 
-const SECTIONS = [
-  "Introduction",
-  "Setup",
-  "The effective action",
-  "One-loop corrections",
-  "Resummation",
-  "Numerical checks",
-  "Strong coupling",
-  "Boundary terms",
-  "Discussion",
-  "Conventions",
-];
 const MARGIN = 80;
 
 type Fonts = Record<"roman" | "italic" | "bold" | "symbol", PDFFont>;
@@ -78,7 +66,8 @@ export async function samplePdf(paper: SamplePaper): Promise<Uint8Array> {
     bold: pdf.embedStandardFont(StandardFonts.TimesRomanBold),
     symbol: pdf.embedStandardFont(StandardFonts.Symbol),
   };
-  const sections = paper.version > 1 ? SECTIONS.toSpliced(2, 0, "Note added") : SECTIONS;
+  const sections =
+    paper.version > 1 ? SAMPLE_SECTIONS.toSpliced(2, 0, "Note added") : SAMPLE_SECTIONS;
   for (const [index, section] of sections.entries()) {
     const dice = diceFor(paper.arxivId + section);
     const page = pdf.addPage([595, 842]);
@@ -97,7 +86,7 @@ export async function samplePdf(paper: SamplePaper): Promise<Uint8Array> {
     });
     for (let step = 0; step < 5; step++) {
       const y = 720 - step * 128;
-      page.drawText(withoutTex(Array.from({ length: 5 }, () => sampleSentence(dice)).join(" ")), {
+      page.drawText(withoutTex(sampleParagraph(dice)), {
         ...block,
         y,
       });

@@ -1,7 +1,7 @@
 // Sample data. A paper's id encodes its day, subject and place, so any id can be answered without a catalogue.
-import { addDays, isValid, isWeekend, parseISO } from "date-fns";
+import { isValid, isWeekend, parseISO } from "date-fns";
 
-import { type Day, toDay } from "../../src/model/day";
+import { type Day, shiftDay } from "../../src/model/day";
 import type { Paper } from "../../src/model/paper";
 import { SUBJECTS } from "../../src/model/subjects";
 import { diceFor } from "./dice";
@@ -20,7 +20,6 @@ const OLD_STYLE_DAY = "2001-01-15";
 const CODES = SUBJECTS.map(({ code }) => code);
 const OVERLAPPING = ["hep-th", "gr-qc", "hep-ph", "quant-ph", "math-ph"];
 
-export const shiftDay = (day: Day, days: number): Day => toDay(addDays(parseISO(day), days));
 const instantOf = (day: Day): number => Date.parse(day) - 8 * 3_600_000;
 
 /** The ids that a subject announces as new on a day. */
@@ -59,13 +58,6 @@ export function neighboursOf(subject: string): string[] {
   const others = CODES.filter((code) => !OVERLAPPING.includes(code));
   const start = Math.floor(others.indexOf(subject) / 4) * 4;
   return others.slice(start, start + 4);
-}
-
-/** The day of the newest listing at an instant. */
-export function announcedDay(now: number): Day {
-  let day = new Date(now - 3_600_000).toISOString().slice(0, 10);
-  while (isWeekend(parseISO(day))) day = shiftDay(day, -1);
-  return day;
 }
 
 /** A paper as it stands on a day, at one version or at its latest. Null if it does not exist by then. */

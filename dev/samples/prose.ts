@@ -113,6 +113,19 @@ const FAMILY_NAMES = [
   "Tavernesi",
 ];
 
+export const SAMPLE_SECTIONS = [
+  "Introduction",
+  "Setup",
+  "The effective action",
+  "One-loop corrections",
+  "Resummation",
+  "Numerical checks",
+  "Strong coupling",
+  "Boundary terms",
+  "Discussion",
+  "Conventions",
+];
+
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function sampleName({ pick }: Dice): string {
@@ -133,7 +146,7 @@ export function sampleTitle({ pick }: Dice): string {
   );
 }
 
-export function sampleSentence({ pick }: Dice): string {
+function sampleSentence({ pick }: Dice): string {
   const [quantity, setting, method] = [pick(QUANTITIES), pick(SETTINGS), pick(METHODS)];
   return pick([
     `The calculation rests on ${method} and needs no assumption about the spectrum.`,
@@ -155,4 +168,8 @@ export function sampleAbstract(dice: Dice): string {
     `Our main result is ${pick(RESULTS)}, which holds to all orders in the coupling.`,
     `We close with consequences for ${pick(SETTINGS)}.`,
   ].join(" ");
+}
+
+export function sampleParagraph(dice: Dice): string {
+  return Array.from({ length: 5 }, () => sampleSentence(dice)).join(" ");
 }

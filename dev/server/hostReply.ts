@@ -12,3 +12,8 @@ export function notFound(): Response {
 export function escapeMarkup(text: string): string {
   return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
+
+/** An element around escaped text, or nothing when there is no text. */
+export function element(name: string, text: string | null): string {
+  return text ? `<${name}>${escapeMarkup(text)}</${name}>` : "";
+}

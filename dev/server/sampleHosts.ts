@@ -1,3 +1,4 @@
+import { arxivAbstractPage } from "./arxiv/abstractPage";
 import { arxivApi } from "./arxiv/api";
 import { arxivHtml } from "./arxiv/html";
 import { arxivListings } from "./arxiv/listings";
@@ -10,7 +11,7 @@ const BY_PREFIX: [string, Hosts][] = [
   ["rss.arxiv.org/", arxivListings],
   ["arxiv.org/pdf/", arxivPdf],
   ["arxiv.org/html/", arxivHtml],
-  ["arxiv.org/abs/", arxivApi],
+  ["arxiv.org/abs/", arxivAbstractPage],
   ["export.arxiv.org/", arxivApi],
 ];
 

@@ -15,6 +15,7 @@ async function download(path: string, mimeType: string): Promise<SharingOutcome>
 
 export const browserSharing: Sharing = {
   send: download,
+  sendLink: async (url) => (window.prompt("Share this link", url) === null ? "cancelled" : "done"),
   save: download,
   async print(path) {
     window.open(await detachedUrl(path, "application/pdf"));

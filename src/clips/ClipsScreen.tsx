@@ -15,7 +15,7 @@ import { space } from "../styles/tokens";
 import { ClipImage } from "./ClipImage";
 
 export function ClipsScreen(): ReactElement {
-  const { data: clips } = useStored({ key: ["clips"], tables: ["clips"], read: listClips });
+  const clips = useStored({ key: ["clips"], tables: ["clips"], read: listClips });
   return (
     <Screen>
       <TopBar title="Clips" />

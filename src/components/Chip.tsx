@@ -56,5 +56,11 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: 220 },
   bleed: { marginHorizontal: -space.lg },
-  row: { flexDirection: "row", gap: 6, paddingHorizontal: space.lg },
+  row: {
+    minHeight: size.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: space.lg,
+  },
 });

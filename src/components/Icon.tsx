@@ -6,9 +6,19 @@ import type { Tone } from "../styles/themes";
 
 export type IconName = keyof typeof Feather.glyphMap;
 
-type Props = { name: IconName; size?: number; tone?: Tone };
+type Props = { name: IconName; size?: number; tone?: Tone; label?: string };
 
-export function Icon({ name, size = 20, tone = "second" }: Props): ReactElement {
+/** Decoration, unless it has a label. */
+export function Icon({ name, size = 20, tone = "second", label }: Props): ReactElement {
   const { theme } = useUnistyles();
-  return <Feather aria-hidden name={name} size={size} color={theme.colors[tone]} />;
+  return (
+    <Feather
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+      name={name}
+      size={size}
+      color={theme.colors[tone]}
+    />
+  );
 }

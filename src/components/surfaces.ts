@@ -38,4 +38,6 @@ export const surfaces = StyleSheet.create((theme) => ({
     borderBottomRightRadius: last ? radius.card : 0,
   }),
   fill: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  stack: { gap: space.sm },
 }));

@@ -17,11 +17,14 @@ async function outcomeOf(work: () => Promise<unknown>): Promise<SharingOutcome> 
   }
 }
 
+async function offer(url: string, type?: string): Promise<SharingOutcome> {
+  const { success } = await Share.open({ url, ...(type && { type }), failOnCancel: false });
+  return success ? "done" : "cancelled";
+}
+
 export const deviceSharing: Sharing = {
-  async send(path, type) {
-    const { success } = await Share.open({ url: fileAt(path).uri, type, failOnCancel: false });
-    return success ? "done" : "cancelled";
-  },
+  send: (path, type) => offer(fileAt(path).uri, type),
+  sendLink: (url) => offer(url),
   save: (path) => outcomeOf(async () => fileAt(path).copy(await Directory.pickDirectoryAsync())),
   print: (path) => outcomeOf(() => printAsync({ uri: fileAt(path).uri })),
   async pick(path) {

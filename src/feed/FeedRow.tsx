@@ -3,13 +3,20 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { Dot } from "../components/Dot";
+import { Icon, type IconName } from "../components/Icon";
+import { IconButton } from "../components/IconButton";
+import { MathText } from "../components/MathText";
 import { PaperRow } from "../components/PaperRow";
 import { surfaces } from "../components/surfaces";
 import { Text } from "../components/Text";
-import type { EntryKind, FeedEntry } from "../model/listing";
+import type { PaperMark } from "../db/repositories/paperMarks";
+import type { MergedEntry } from "../model/feedMerge";
+import { type EntryKind, formatListingNumber } from "../model/listing";
 import { routes } from "../model/routes";
-import { foldAuthors } from "../model/wording";
+import { factLine, foldAuthors } from "../model/wording";
 import type { Tone } from "../styles/themes";
+import { space } from "../styles/tokens";
 
 const BADGES: Record<EntryKind, { label: string; tone: Tone }> = {
   new: { label: "new", tone: "success" },
@@ -17,38 +24,75 @@ const BADGES: Record<EntryKind, { label: string; tone: Tone }> = {
   replacement: { label: "replacement", tone: "warning" },
 };
 
+const MARKS: Record<PaperMark, { name: IconName; label: string }> = {
+  opened: { name: "eye", label: "Opened" },
+  clipped: { name: "paperclip", label: "Clipped" },
+  queued: { name: "bookmark", label: "In Read Next" },
+  bundled: { name: "folder", label: "In a bundle" },
+};
+
+const AUTHORS_WHEN_EXPANDED = 30;
+
+type Props = { entry: MergedEntry; marks?: PaperMark[]; expanded: boolean; onToggle(): void };
+
 export function FeedRow({
-  subject,
-  entry: { index, kind, paper },
-}: {
-  subject: string;
-  entry: FeedEntry;
-}): ReactElement {
+  entry: { subject, index, kind, paper, alsoListed },
+  marks,
+  expanded,
+  onToggle,
+}: Props): ReactElement {
+  const elsewhere =
+    alsoListed.length > 0 && `also ${alsoListed.map(formatListingNumber).join(", ")}`;
   return (
-    <PaperRow
-      testID={`feed-row:${subject}:${index}:${paper.arxivId}`}
-      number={index}
-      title={paper.title}
-      byline={foldAuthors(paper.authors)}
-      onPress={() => router.push(routes.paper(paper.arxivId))}
-    >
-      <View style={styles.facts}>
-        <View style={styles.dot(BADGES[kind].tone)} />
-        <Text variant="smallFact">{BADGES[kind].label}</Text>
-        <Text variant="smallFact" tone="muted" numberOfLines={1} style={surfaces.fill}>
-          {paper.categories.join(" ")}
-        </Text>
+    <>
+      <View>
+        <PaperRow
+          testID={`feed-row:${subject}:${index}:${paper.arxivId}`}
+          number={index}
+          title={paper.title}
+          byline={foldAuthors(paper.authors, expanded ? AUTHORS_WHEN_EXPANDED : undefined)}
+          onPress={() => router.navigate(routes.paper(paper.arxivId))}
+        >
+          {paper.comments !== null && (expanded || kind === "replacement") && (
+            <MathText
+              variant="label"
+              tone="muted"
+              numberOfLines={expanded ? undefined : 3}
+              source={paper.comments}
+            />
+          )}
+          <View style={styles.facts}>
+            <Dot tone={BADGES[kind].tone} size={7} />
+            <Text variant="smallFact" tone="muted" style={surfaces.fill}>
+              <Text variant="smallFact">{BADGES[kind].label}</Text>{" "}
+              {factLine(paper.categories.join(" "), elsewhere)}
+            </Text>
+            {marks?.map((mark) => (
+              <Icon key={mark} {...MARKS[mark]} size={14} tone="muted" />
+            ))}
+          </View>
+        </PaperRow>
+        <IconButton
+          icon={expanded ? "chevron-up" : "chevron-down"}
+          label={expanded ? "Hide abstract" : "Show abstract"}
+          look="bare"
+          style={styles.toggle}
+          onPress={onToggle}
+        />
       </View>
-    </PaperRow>
+      {expanded && <MathText selectable source={paper.abstract} style={styles.abstract} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  facts: { flexDirection: "row", alignItems: "center", gap: 6 },
-  dot: (tone: Tone) => ({
-    width: 7,
-    height: 7,
-    borderRadius: 4,
-    backgroundColor: theme.colors[tone],
-  }),
-}));
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minHeight: 20,
+    paddingRight: space.xl,
+  },
+  toggle: { position: "absolute", right: 0, bottom: 0 },
+  abstract: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -11,9 +11,9 @@ import { FootSpace } from "../components/Screen";
 import { surfaces } from "../components/surfaces";
 import { searchArchives } from "../model/subjects";
 
-type Props = { query: string; chosen: string[]; onChange(chosen: string[]): void };
+type Props = { query: string; chosen: string[]; onToggle(code: string): void };
 
-export function SubjectList({ query, chosen, onChange }: Props): ReactElement {
+export function SubjectList({ query, chosen, onToggle }: Props): ReactElement {
   const rows = searchArchives(query).flatMap(({ name: archive, subjects }) =>
     subjects.map((subject, place) => ({
       ...subject,
@@ -53,9 +53,7 @@ export function SubjectList({ query, chosen, onChange }: Props): ReactElement {
                 detail={name === archive ? null : name}
                 aria-label={`${code}, ${name}`}
                 trailing={<CheckMark checked={checked} />}
-                onPress={() =>
-                  onChange(checked ? chosen.filter((other) => other !== code) : [...chosen, code])
-                }
+                onPress={() => onToggle(code)}
               />
             </View>
           </View>

@@ -1,31 +1,36 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../components/Button";
-import { FailureNotice } from "../components/Notice";
+import { Chip, ChipRow } from "../components/Chip";
 import { Screen } from "../components/Screen";
 import { SearchField } from "../components/SearchField";
 import { surfaces } from "../components/surfaces";
 import { Text } from "../components/Text";
 import { TopBar } from "../components/TopBar";
-import { saveFollowedSubjects } from "../db/repositories/subjects";
+import { listFollowedSubjects, saveFollowedSubjects } from "../db/repositories/subjects";
 import { useAction } from "../hooks/useAction";
 import { useRuntime } from "../hooks/useRuntime";
 import { useSetting } from "../hooks/useSetting";
-import { space } from "../styles/tokens";
-import { ONBOARDED } from "./onboarding";
+import { useStored } from "../hooks/useStored";
+import { toggled } from "../model/lists";
+import { ONBOARDED } from "./feedSettings";
 import { SubjectList } from "./SubjectList";
-import { useFollowedSubjects } from "./useFollowedSubjects";
+import { SubjectOrderSheet } from "./SubjectOrderSheet";
 
 export function SubjectsScreen(): ReactElement {
   const { db, clock } = useRuntime();
-  const followed = useFollowedSubjects();
+  const followed = useStored({
+    key: ["followed-subjects"],
+    tables: ["followed_subjects"],
+    read: listFollowedSubjects,
+  });
   const [, setOnboarded] = useSetting(ONBOARDED);
   const [query, setQuery] = useState("");
+  const [ordering, setOrdering] = useState(false);
   const [edited, setEdited] = useState<string[] | null>(null);
-  const chosen = edited ?? followed.data;
+  const chosen = edited ?? followed?.map(({ code }) => code);
 
   const finish = useAction(async () => {
     if (edited) await saveFollowedSubjects(db, edited, clock.now());
@@ -33,29 +38,43 @@ export function SubjectsScreen(): ReactElement {
     router.dismissTo("/");
   });
 
+  if (!chosen) return <Screen />;
+  const toggle = (code: string): void => setEdited(toggled(chosen, code));
   return (
     <Screen>
       <TopBar title="Subjects">
         <Button label="Done" kind="primary" busy={finish.busy} onPress={finish.run} />
       </TopBar>
-      <View style={[surfaces.column, styles.intro]}>
-        <Text variant="label" tone="second">
-          Choose the listings you read. Each keeps arXiv’s own numbers.
-        </Text>
+      <View style={[surfaces.column, surfaces.stack]}>
         <SearchField label="Search subjects" value={query} onChangeText={setQuery} />
+        <ChipRow>
+          {chosen.length === 0 && (
+            <Text variant="label" tone="second">
+              Choose the listings that you read.
+            </Text>
+          )}
+          {chosen.length > 1 && (
+            <Chip label="Reorder" icon="menu" onPress={() => setOrdering(true)} />
+          )}
+          {chosen.map((code) => (
+            <Chip
+              key={code}
+              chosen
+              label={code}
+              aria-label={`Unfollow ${code}`}
+              icon="x"
+              onPress={() => toggle(code)}
+            />
+          ))}
+        </ChipRow>
       </View>
-      {followed.isError && (
-        <FailureNotice
-          title="Subjects could not be read"
-          error={followed.error}
-          onRetry={followed.refetch}
-        />
-      )}
-      {chosen && <SubjectList query={query} chosen={chosen} onChange={setEdited} />}
+      <SubjectList query={query} chosen={chosen} onToggle={toggle} />
+      <SubjectOrderSheet
+        open={ordering}
+        codes={chosen}
+        onChange={setEdited}
+        onClose={() => setOrdering(false)}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  intro: { gap: space.md, paddingBottom: space.sm },
-});

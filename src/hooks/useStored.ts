@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  type QueryKey,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { keepPreviousData, type QueryKey, useQuery } from "@tanstack/react-query";
 
 import type { Sql } from "../db/database";
 import { useRuntime } from "./useRuntime";
@@ -18,14 +13,14 @@ type StoredQuery<Data> = {
   enabled?: boolean;
 };
 
-/** Reads from the library, and stays current as it is written. */
+/** Reads from the library and stays current. Undefined while loading; a failed read goes to the route's boundary. */
 export function useStored<Data>({
   key,
   tables,
   read,
   keepPrevious,
   enabled,
-}: StoredQuery<Data>): UseQueryResult<Data> {
+}: StoredQuery<Data>): Data | undefined {
   const { db } = useRuntime();
   return useQuery({
     queryKey: key,
@@ -33,5 +28,6 @@ export function useStored<Data>({
     meta: { tables },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled,
-  });
+    throwOnError: true,
+  }).data;
 }

@@ -10,3 +10,13 @@ export type ListingSource = "new" | "catchup" | "rss";
 
 /** One subject's list on one day. */
 export type Listing = { subject: string; day: Day; source: ListingSource; entries: FeedEntry[] };
+
+/** What is known of a stored listing without reading its rows. */
+export type ListingHead = Omit<Listing, "entries"> & { count: number; fetchedAt: number };
+
+/** Where a paper was announced: "gr-qc 4". */
+export type ListingNumber = { subject: string; index: number };
+
+export function formatListingNumber({ subject, index }: ListingNumber): string {
+  return `${subject} ${index}`;
+}

@@ -19,3 +19,6 @@ export type Paper = ListedPaper & {
   updatedAt: number | null;
   withdrawn: boolean;
 };
+
+/** Enough for a row in a list. */
+export type PaperSummary = { arxivId: string; title: string; byline: string };

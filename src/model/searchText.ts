@@ -10,6 +10,9 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: "σ",
 };
 
+/** More words than this narrow nothing further, and only slow the search. */
+const WORD_LIMIT = 40;
+
 /** The form in which text is compared for search: no case and no accents. */
 export function foldForSearch(text: string): string {
   return text
@@ -18,11 +21,10 @@ export function foldForSearch(text: string): string {
     .replace(/[\u0300-\u036f]|[øłđıßæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? "");
 }
 
+/** A query's words, without the quotes and punctuation around them. */
 export function searchWords(query: string): string[] {
-  return foldForSearch(query).split(/\s+/).filter(Boolean);
-}
-
-export function matchesWords(text: string, words: string[]): boolean {
-  const folded = foldForSearch(text);
-  return words.every((word) => folded.includes(word));
+  return [...new Set(foldForSearch(query).match(/[\p{L}\p{N}]+(?:[./]\d+)*/gu))].slice(
+    0,
+    WORD_LIMIT,
+  );
 }

@@ -19,7 +19,7 @@ export function foldAuthors(
   total: number = authors.length,
 ): string {
   const names = authors.slice(0, shown).join(", ");
-  return total > shown ? `${names} +${total - shown}` : names;
+  return total > shown ? `${names}\u00a0+${total - shown}` : names;
 }
 
 /** Joins the facts that are present with a middle dot. */

@@ -26,6 +26,8 @@ export type Services = {
   clock: Clock;
   newId(): string;
   sharing: Sharing;
+  /** Opens an address outside the app. */
+  openLink(url: string): Promise<unknown>;
   /** The haptic that marks a long press. */
   thump(): void;
   deviceName: string;

@@ -1,10 +1,22 @@
+import { scheduledDay } from "../../../src/model/announcements";
 import { versionedId } from "../../../src/model/arxivId";
-import type { SamplePaper } from "../../samples/papers";
-import { escapeMarkup, type Hosts, textReply } from "../hostReply";
+import { shiftDay } from "../../../src/model/day";
+import { searchableText } from "../../../src/tex/searchableText";
+import { neighboursOf, newIds, type SamplePaper } from "../../samples/papers";
+import { element, type Hosts, textReply } from "../hostReply";
 import { lookUpPaper } from "./paperPages";
 
-const element = (name: string, text: string | null): string =>
-  text ? `<${name}>${escapeMarkup(text)}</${name}>` : "";
+/** Searches two weeks of the overlapping subjects for the query's quoted words. */
+function search(query: string, now: number): SamplePaper[] {
+  const words = [...query.matchAll(/ti:"(.+?)"/g)].map(([, word = ""]) => word);
+  const days = Array.from({ length: 14 }, (_, back) => shiftDay(scheduledDay(now), -back));
+  return days
+    .flatMap((day) => neighboursOf("hep-th").flatMap((subject) => newIds(subject, day)))
+    .flatMap((id) => lookUpPaper(id, now) ?? [])
+    .filter(({ title, authors }) =>
+      words.every((word) => searchableText(title, ...authors).includes(word)),
+    );
+}
 
 function entry(paper: SamplePaper): string {
   return `<entry>${element("id", `http://arxiv.org/abs/${versionedId(paper)}`)}${element("title", paper.title)}
@@ -17,13 +29,15 @@ function entry(paper: SamplePaper): string {
 }
 
 export const arxivApi: Hosts = (url, now) => {
-  const papers = (url.searchParams.get("id_list") ?? "")
-    .split(",")
-    .flatMap((id) => lookUpPaper(id, now) ?? []);
+  const ids = url.searchParams.get("id_list")?.split(",");
+  const found =
+    ids?.flatMap((id) => lookUpPaper(id, now) ?? []) ??
+    search(url.searchParams.get("search_query") ?? "", now);
+  const papers = found.slice(0, Number(url.searchParams.get("max_results") ?? 10));
   return textReply(
     "application/atom+xml",
     `<?xml version="1.0" encoding="UTF-8"?>
     <feed xmlns="http://www.w3.org/2005/Atom" xmlns:arxiv="http://arxiv.org/schemas/atom" xmlns:opensearch="http://a9.com/-/spec/opensearch/1.1/">
-    <opensearch:totalResults>${papers.length}</opensearch:totalResults>${papers.map(entry).join("")}</feed>`,
+    <opensearch:totalResults>${found.length}</opensearch:totalResults>${papers.map(entry).join("")}</feed>`,
   );
 };

@@ -44,15 +44,29 @@ function row({ index, kind, paper }: FeedEntry): string {
     </div></dd>`;
 }
 
-/** A whole /list/<subject>/new page. */
-export function listingMarkup(subject: string, day: Day, entries: FeedEntry[]): string {
-  const sections = Object.entries(HEADINGS).map(([kind, heading]) => {
-    const rows = entries.filter((entry) => entry.kind === kind).map(row);
-    const title = `<h3>${heading} submissions (showing ${rows.length} of ${rows.length} entries)</h3>`;
-    return rows.length > 0 ? `<dl id='articles'>${title}${rows.join("\n")}</dl>` : "";
-  });
+function sections(entries: FeedEntry[]): string {
+  return Object.entries(HEADINGS)
+    .map(([kind, heading]) => {
+      const rows = entries.filter((entry) => entry.kind === kind).map(row);
+      const title = `<h3>${heading} submissions (showing ${rows.length} of ${rows.length} entries)</h3>`;
+      return rows.length > 0 ? `<dl id='articles'>${title}${rows.join("\n")}</dl>` : "";
+    })
+    .join("\n");
+}
+
+const page = (body: string): string =>
+  `<!DOCTYPE html><html lang="en"><body><div id='dlpage'>${body}</div></body></html>`;
+
+export function newListingMarkup(subject: string, day: Day, entries: FeedEntry[]): string {
   const total = `<div class='paging'>Total of ${entries.length} entries </div>`;
-  return `<!DOCTYPE html><html lang="en"><body><div id='dlpage'><h1>${escapeMarkup(nameOf(subject))}</h1>
+  return page(`<h1>${escapeMarkup(nameOf(subject))}</h1>
     <h3>Showing new listings for ${formatDay(day, "EEEE, d MMMM yyyy")}</h3>
-    ${entries.length > 0 ? total + sections.join("\n") + total : "<p>No updates today.</p>"}</div></body></html>`;
+    ${entries.length > 0 ? total + sections(entries) + total : "<p>No updates today.</p>"}`);
+}
+
+export function catchupMarkup(subject: string, day: Day, entries: FeedEntry[]): string {
+  const date = formatDay(day, "EEE, dd MMM yyyy");
+  return page(`<h1>Catchup results for ${escapeMarkup(nameOf(subject))} on ${date}</h1>
+    Total of ${entries.length} entries for ${date}
+    ${entries.length > 0 ? sections(entries) : `<p>No updates for ${date}.</p>`}`);
 }

@@ -1,5 +1,6 @@
+import { scheduledDay } from "../../../src/model/announcements";
 import { parseArxivId } from "../../../src/model/arxivId";
-import { announcedDay, samplePaper, type SamplePaper } from "../../samples/papers";
+import { samplePaper, type SamplePaper } from "../../samples/papers";
 import { escapeMarkup, type Hosts, textReply } from "../hostReply";
 
 export function errorPage(heading: string, status: number = 404): Response {
@@ -12,7 +13,7 @@ export function errorPage(heading: string, status: number = 404): Response {
 
 export function lookUpPaper(id: string, now: number): SamplePaper | null {
   const wanted = parseArxivId(id);
-  return wanted && samplePaper(wanted.arxivId, announcedDay(now), wanted.version);
+  return wanted && samplePaper(wanted.arxivId, scheduledDay(now), wanted.version);
 }
 
 /** Answers `/<folder>/<id>`, with arXiv's own refusals for unknown and withdrawn papers. */

@@ -12,7 +12,7 @@ import { routes } from "../../model/routes";
 import { ClipImage } from "../ClipImage";
 
 export function ClipScreen({ clipId }: { clipId: string }): ReactElement {
-  const { data: clip } = useStored({
+  const clip = useStored({
     key: ["clip", clipId],
     tables: ["clips"],
     read: (sql) => findClip(sql, clipId),

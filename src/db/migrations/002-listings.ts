@@ -8,6 +8,7 @@ export const listings = [
     subject TEXT NOT NULL,
     day TEXT NOT NULL,
     source TEXT NOT NULL CHECK (source IN ('new', 'catchup', 'rss')),
+    count INTEGER NOT NULL,
     fetched_at INTEGER NOT NULL,
     PRIMARY KEY (subject, day)
   ) STRICT`,
@@ -21,4 +22,5 @@ export const listings = [
     FOREIGN KEY (subject, day) REFERENCES listings ON DELETE CASCADE
   ) STRICT, WITHOUT ROWID`,
   "CREATE INDEX feed_entries_by_paper ON feed_entries (arxiv_id)",
+  "CREATE TABLE read_days (day TEXT PRIMARY KEY NOT NULL) STRICT",
 ];

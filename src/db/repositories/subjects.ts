@@ -1,11 +1,10 @@
 import type { Sql } from "../database";
 
-/** The followed codes, in the user's order. */
-export async function listFollowedSubjects(sql: Sql): Promise<string[]> {
-  const rows = await sql.all<{ code: string }>(
-    "SELECT code FROM followed_subjects ORDER BY position",
-  );
-  return rows.map(({ code }) => code);
+export type FollowedSubject = { code: string; followedAt: number };
+
+/** In the user's order. */
+export function listFollowedSubjects(sql: Sql): Promise<FollowedSubject[]> {
+  return sql.all("SELECT code, followed_at AS followedAt FROM followed_subjects ORDER BY position");
 }
 
 export function saveFollowedSubjects(sql: Sql, codes: string[], now: number): Promise<void> {

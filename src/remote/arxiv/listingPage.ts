@@ -1,7 +1,5 @@
-import { isValid, parse } from "date-fns";
-
 import { parseArxivId } from "../../model/arxivId";
-import { type Day, toDay } from "../../model/day";
+import { type Day, findPrintedDay } from "../../model/day";
 import { Failure } from "../../model/failure";
 import type { EntryKind, FeedEntry } from "../../model/listing";
 import { collapseSpaces } from "../../model/wording";
@@ -16,8 +14,8 @@ const KIND_BY_HEADING: Record<string, EntryKind> = {
   Replacement: "replacement",
 };
 const SECTION_HEADING = /^(New|Cross|Replacement) submissions.*showing (?:first |last )?(\d+) of/;
-const PRINTED_DATE =
-  /(?:listings for|submissions for|Catchup results for .{1,200}? on) \w+, (\d{1,2} \w{3})\w* (\d{4})/;
+const DATE_LINE =
+  /(?:listings for|submissions for|Catchup results for .{1,200}? on) \w+, (.{10,20})/;
 
 export function unreadableListing(reason: string): Failure {
   return new Failure("unreadable", `arXiv's listing could not be read: ${reason}.`);
@@ -27,7 +25,9 @@ export function unreadableListing(reason: string): Failure {
 export async function parseListingPage(html: string): Promise<ListingPage> {
   const scanned = await scanListingPage(html);
   const frame = collapseSpaces(scanned.frame);
-  const day = printedDay(frame);
+  const day = findPrintedDay(DATE_LINE.exec(frame)?.[1] ?? "");
+  if (!day)
+    throw unreadableListing(/captcha/i.test(frame) ? "it asked for a captcha" : "it has no date");
   const total = /No updates (today|for)/.test(frame)
     ? "0"
     : /Total of ([1-9]\d*) entr/.exec(frame)?.[1];
@@ -52,11 +52,9 @@ export function requireWholeDay({ total, entries }: ListingPage): void {
     throw unreadableListing("its numbers have gaps");
 }
 
-function printedDay(frame: string): Day {
-  const [, dayAndMonth, year] = PRINTED_DATE.exec(frame) ?? [];
-  const date = parse(`${dayAndMonth} ${year}`, "d MMM yyyy", 0);
-  if (!isValid(date)) throw unreadableListing("it has no date");
-  return toDay(date);
+/** The codes in "Name (code); Name (code)". */
+export function subjectCodesIn(line: string): string[] {
+  return line.match(/[\w.-]+(?=\)(?:;|$))/g) ?? [];
 }
 
 function prose(scanned: string = ""): string {
@@ -72,7 +70,7 @@ function entryFromRow(row: ScannedRow, kind: EntryKind): FeedEntry {
   if (!index || !arxivId || !title) throw unreadableListing("a row lacks its number, id or title");
 
   const html = linked("/html/");
-  const categories = prose(row.subjects).match(/[\w.-]+(?=\)(?:;|$))/g) ?? [];
+  const categories = subjectCodesIn(prose(row.subjects));
   return {
     index,
     kind,
@@ -83,7 +81,7 @@ function entryFromRow(row: ScannedRow, kind: EntryKind): FeedEntry {
       abstract: prose(row.abstract),
       authors: row.authors.map(collapseSpaces),
       primaryCategory: categories[0] ?? "",
-      categories: [...categories],
+      categories,
       comments: prose(row.comments) || null,
       journalRef: prose(row.journalRef) || null,
       hasHtml: html ? true : null,

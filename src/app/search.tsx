@@ -1,0 +1,2 @@
+export { SearchScreen as default } from "../paper/SearchScreen";
+export { RouteFailure as ErrorBoundary } from "../shell/RouteFailure";

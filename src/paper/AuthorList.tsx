@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Tappable } from "../components/Tappable";
+import { Text } from "../components/Text";
+import { size, space } from "../styles/tokens";
+import { texToPlainText } from "../tex/texToRuns";
+
+const FIRST_SHOWN = 6;
+const MORE_SHOWN = 100;
+
+export function AuthorList({
+  authors,
+  onChoose,
+}: {
+  authors: string[];
+  onChoose?(name: string): void;
+}): ReactElement {
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  return (
+    <View style={styles.names}>
+      {authors
+        .slice(0, shown)
+        .map(texToPlainText)
+        .map((name, place) => (
+          <Tappable key={place} onPress={() => onChoose?.(name)} style={styles.target}>
+            <Text tone="second" style={styles.name}>
+              {name}
+            </Text>
+          </Tappable>
+        ))}
+      {authors.length > shown && (
+        <Tappable onPress={() => setShown(shown + MORE_SHOWN)} style={styles.target}>
+          <Text variant="action">{`${authors.length - shown} more`}</Text>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  names: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg },
+  // The targets keep their full height and overlap a little, so that the names read as a paragraph.
+  target: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: "100%",
+    marginVertical: -6,
+    justifyContent: "center",
+  },
+  name: { textDecorationLine: "underline", textDecorationColor: theme.colors.edge },
+}));
