@@ -38,3 +38,20 @@ export async function clipWithNote(page, note) {
   await button(page, "Save").click();
   await expect(field).toBeHidden();
 }
+
+/** Scrolls the list in the middle of the screen until `done` passes. */
+export async function scrollUntil(page, done, step = 500) {
+  await page.mouse.move(195, 400);
+  await expect(async () => {
+    await done().catch(async (error) => {
+      await page.mouse.wheel(0, step);
+      throw error;
+    });
+  }).toPass({ intervals: [60], timeout: 60_000 });
+}
+
+export const scrollTo = (page, locator) =>
+  scrollUntil(page, () => expect(locator).toBeInViewport({ timeout: 60 }), 300);
+export const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+export const paperPath = (id) => `/paper/${encodeURIComponent(id)}`;
+export const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
