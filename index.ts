@@ -1,8 +1,10 @@
 import "./src/prelude";
+import { File } from "expo-file-system";
 import { openURL } from "expo-linking";
 
 import { DevicePager } from "./src/device/DevicePager";
 import { DeviceWebPage } from "./src/device/DeviceWebPage";
+import { exportFontUri } from "./src/device/exportFonts";
 import { deviceFiles } from "./src/device/files";
 import { deviceNetwork } from "./src/device/network";
 import { portableServices } from "./src/device/portableServices";
@@ -16,6 +18,7 @@ import { deviceBackupStore } from "./src/storage/deviceBackupStore";
 start({
   ...portableServices,
   files: deviceFiles,
+  readFont: async (name) => new File(await exportFontUri(name)).bytes(),
   network: deviceNetwork(),
   clock: systemClock,
   sharing: deviceSharing,

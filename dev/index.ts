@@ -1,4 +1,5 @@
 import "../src/prelude";
+import { exportFontUri } from "../src/device/exportFonts";
 import { portableServices } from "../src/device/portableServices";
 import PdfEngine from "../src/pdf/PdfEngine";
 import { start } from "../src/start";
@@ -14,6 +15,7 @@ import { browserSharing } from "./standIns/sharing";
 start({
   ...portableServices,
   files: browserFiles,
+  readFont: async (name) => (await fetch(await exportFontUri(name))).bytes(),
   network: browserNetwork,
   clock: previewClock,
   sharing: browserSharing,

@@ -1,4 +1,11 @@
-import { PDFDocument, type PDFFont, type PDFPage, StandardFonts } from "@cantoo/pdf-lib";
+import {
+  PDFDocument,
+  type PDFFont,
+  PDFHexString,
+  PDFName,
+  type PDFPage,
+  StandardFonts,
+} from "@cantoo/pdf-lib";
 
 import { diceFor } from "./dice";
 import type { SamplePaper } from "./papers";
@@ -57,6 +64,30 @@ function drawEquation(page: PDFPage, fonts: Fonts, pieces: Piece[], y: number): 
   }
 }
 
+/** One bookmark for each page. */
+function addOutline(pdf: PDFDocument, titles: string[]): void {
+  const { context } = pdf;
+  const root = context.nextRef();
+  const items = titles.map((title) => ({ title, ref: context.nextRef() }));
+  items.forEach(({ title, ref }, place) => {
+    const Dest = [pdf.getPage(place).ref, "Fit"];
+    context.assign(
+      ref,
+      context.obj({
+        Title: PDFHexString.fromText(title),
+        Parent: root,
+        Dest,
+        Next: items[place + 1]?.ref,
+      }),
+    );
+  });
+  context.assign(
+    root,
+    context.obj({ Type: "Outlines", First: items[0]?.ref, Last: items.at(-1)?.ref }),
+  );
+  pdf.catalog.set(PDFName.of("Outlines"), root);
+}
+
 /** Ten typeset pages. Version 2 has one more, put in as page 3. */
 export async function samplePdf(paper: SamplePaper): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
@@ -95,5 +126,6 @@ export async function samplePdf(paper: SamplePaper): Promise<Uint8Array> {
     }
     page.drawText(`Sample paper, page ${index + 1}`, { ...block, x: 255, y: 44, size: 9 });
   }
+  addOutline(pdf, sections);
   return pdf.save();
 }

@@ -16,7 +16,7 @@ export async function downloadWithFetch(
     },
   });
   try {
-    await reply.body?.pipeTo(sink);
+    await reply.body?.pipeTo(sink, { signal });
   } catch (error) {
     await writer.close().catch(() => {});
     throw error;

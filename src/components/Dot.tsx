@@ -17,6 +17,9 @@ const styles = StyleSheet.create((theme) => ({
     width: size,
     height: size,
     borderRadius: radius.round,
+    // A fixed colour can be close to either theme's ground.
+    borderWidth: colour ? 1 : 0,
+    borderColor: theme.colors.muted,
     backgroundColor: colour ?? theme.colors[tone],
   }),
 }));

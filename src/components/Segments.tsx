@@ -12,6 +12,8 @@ type Props<Value> = {
   value: Value;
   onChange(value: Value): void;
   floating?: boolean;
+  /** Tabs change what the screen shows; radios choose a setting. */
+  role?: "tab" | "radio";
 };
 
 export function Segments<Value extends string>({
@@ -19,16 +21,20 @@ export function Segments<Value extends string>({
   value,
   onChange,
   floating,
+  role = "tab",
 }: Props<Value>): ReactElement {
   return (
-    <View role="tablist" style={[surfaces.pill, styles.capsule, floating && surfaces.floating]}>
+    <View
+      role={role === "tab" ? "tablist" : "radiogroup"}
+      style={[surfaces.pill, styles.capsule, floating && surfaces.floating]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
           <Tappable
             key={option.value}
-            role="tab"
-            aria-selected={chosen}
+            role={role}
+            {...(role === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen })}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && surfaces.chosen]}
           >

@@ -64,6 +64,8 @@ function SheetContent({
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   return (
     <View
+      role="dialog"
+      aria-label={title}
       style={styles.content(height - top - space.xl, Math.max(bottom, keyboardHeight) + space.lg)}
     >
       <View style={styles.handle} />

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native-unistyles";
 
-import { radius, shadow, size, space } from "../styles/tokens";
+import { PAGE_WHITE, radius, shadow, size, space } from "../styles/tokens";
 
 /** The fills and frames that controls and screens share. */
 export const surfaces = StyleSheet.create((theme) => ({
@@ -37,6 +37,14 @@ export const surfaces = StyleSheet.create((theme) => ({
     borderBottomLeftRadius: last ? radius.card : 0,
     borderBottomRightRadius: last ? radius.card : 0,
   }),
+  /** The ground of a screen whose page runs under the system bars. */
+  fullScreen: {
+    flex: 1,
+    overflow: "hidden",
+    backgroundColor: theme.colors.screen,
+    userSelect: "none",
+  },
+  page: { backgroundColor: PAGE_WHITE, boxShadow: shadow.page },
   fill: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
   stack: { gap: space.sm },

@@ -12,6 +12,8 @@ export type Clip = {
   pageImagePath: string;
   thumbnailPath: string;
   note: string;
+  /** An edit past the limit, kept until the user shortens it. */
+  overlongNote: string | null;
   createdAt: number;
   updatedAt: number;
 };
@@ -26,3 +28,11 @@ export type PageCapture = {
   width: number;
   height: number;
 };
+
+/** The pixels that a thumbnail fits. */
+export const THUMBNAIL_BOX = { width: 400, height: 560 };
+
+/** Characters as people count them: an emoji or a calligraphic letter is one. */
+export function noteLength(note: string): number {
+  return Array.from(note.normalize("NFC")).length;
+}

@@ -18,6 +18,7 @@ export function foldForSearch(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
+    .replace(/[‐-―−]/g, "-")
     .replace(/[\u0300-\u036f]|[øłđıßæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? "");
 }
 

@@ -2,9 +2,13 @@ export function collapseSpaces(text: string): string {
   return text.replace(/\s{2,}|[^\S ]/g, " ").trim();
 }
 
+export function formatCount(count: number): string {
+  return count.toLocaleString("en-US");
+}
+
 /** "1 paper", "1,200 papers". */
 export function countOf(count: number, noun: string, plural: string = `${noun}s`): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? noun : plural}`;
+  return `${formatCount(count)} ${count === 1 ? noun : plural}`;
 }
 
 export function formatBytes(bytes: number): string {

@@ -1,9 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { findPaper } from "../db/repositories/papers";
 import { useOnline } from "../hooks/useOnline";
 import { useRuntime } from "../hooks/useRuntime";
-import { useStored } from "../hooks/useStored";
+import { useStoredPaper } from "../hooks/useStoredPaper";
 import type { Paper } from "../model/paper";
 import { completePaper } from "./completePaper";
 
@@ -14,11 +13,7 @@ export function useLatestPaper(arxivId: string): {
 } {
   const runtime = useRuntime();
   const online = useOnline();
-  const paper = useStored({
-    key: ["paper", arxivId],
-    tables: ["papers"],
-    read: (sql) => findPaper(sql, arxivId),
-  });
+  const paper = useStoredPaper(arxivId);
   const completion = useQuery({
     queryKey: ["paper-completion", arxivId, online],
     queryFn: ({ signal }) =>

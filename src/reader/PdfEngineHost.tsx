@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
 
 import { useRuntime } from "../hooks/useRuntime";
 import { pdfRenderer } from "./pdfRenderer";
@@ -8,9 +9,10 @@ import { pdfRenderer } from "./pdfRenderer";
 /** Keeps the engine running out of sight, so that it is ready before Read PDF is tapped. */
 export function PdfEngineHost(): ReactElement {
   const runtime = useRuntime();
+  const { generation, engineProps } = pdfRenderer(runtime);
   return (
     <View aria-hidden style={styles.hidden}>
-      <runtime.PdfEngine {...pdfRenderer(runtime).engineProps} />
+      <runtime.PdfEngine key={useStore(generation)} {...engineProps} />
     </View>
   );
 }

@@ -1,21 +1,34 @@
 import { useQuery } from "@tanstack/react-query";
-import { Image } from "expo-image";
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { ClipPageBar } from "../clips/ClipPageBar";
-import { FailureNotice, Notice } from "../components/Notice";
+import { Button } from "../components/Button";
+import { Notice } from "../components/Notice";
+import { ProgressBar } from "../components/ProgressBar";
 import { Screen } from "../components/Screen";
-import { surfaces } from "../components/surfaces";
-import { Text } from "../components/Text";
 import { TopBar } from "../components/TopBar";
-import type { CachedPdf } from "../db/repositories/cachedPdfs";
+import { findLastPage } from "../db/repositories/cachedPdfs";
 import { goBack } from "../hooks/goBack";
+import { useRetryNotice } from "../hooks/useRetryNotice";
 import { useRuntime } from "../hooks/useRuntime";
+import { useStoredPaper } from "../hooks/useStoredPaper";
 import type { PaperRef } from "../model/arxivId";
-import { capturePage } from "./capturePage";
+import { Failure } from "../model/failure";
+import { routes } from "../model/routes";
+import { formatBytes } from "../model/wording";
+import type { Progress } from "../services/files";
 import { obtainPdf } from "./obtainPdf";
-import { pdfRenderer } from "./pdfRenderer";
+import { Reader } from "./Reader";
+
+const TITLE_BY_FAILURE: Record<string, string> = {
+  offline: "Connect to download this paper",
+  withdrawn: "Withdrawn",
+  unavailable: "The PDF is unavailable",
+  "unknown-paper": "No such paper",
+  damaged: "The file is damaged",
+  "too-large": "The PDF is too large",
+};
 
 export function ReaderScreen({
   wanted,
@@ -25,67 +38,86 @@ export function ReaderScreen({
   startPage: number | null;
 }): ReactElement {
   const runtime = useRuntime();
-  const [page, setPage] = useState(startPage ?? 1);
+  const [progress, setProgress] = useState<Progress | null>(null);
   const { data, error, refetch } = useQuery({
     queryKey: ["pdf", wanted],
     queryFn: async ({ signal }) => {
-      const file = await obtainPdf(runtime, wanted, { urgency: "tapped", signal });
-      return { file, ...(await pdfRenderer(runtime).ask({ kind: "describe", file })) };
+      const pdf = await obtainPdf(runtime, wanted, {
+        urgency: "tapped",
+        signal,
+        onProgress: setProgress,
+      });
+      return { pdf, lastPage: await findLastPage(runtime.db, pdf) };
     },
+    gcTime: 0,
   });
+
+  if (data)
+    return (
+      <Reader
+        pdf={data.pdf}
+        firstPage={Math.min(startPage ?? data.lastPage ?? 1, data.pdf.pageCount)}
+      />
+    );
   return (
     <Screen>
-      <TopBar onBack={goBack}>
-        {data && (
-          <Text variant="fact">{`${page} / ${data.pageCount} · v${data.file.version}`}</Text>
-        )}
-      </TopBar>
-      {error && (
-        <FailureNotice title="The paper could not be opened" error={error} onRetry={refetch} />
-      )}
-      {!data && !error && <Notice busy title="Downloading…" />}
-      {data && (
-        <>
-          <View style={surfaces.fill}>
-            <runtime.Pager
-              swipeEnabled
-              index={page - 1}
-              onIndexChange={(index) => setPage(index + 1)}
-            >
-              {Array.from({ length: data.pageCount }, (_, index) => (
-                <View key={index} style={surfaces.fill}>
-                  {Math.abs(index + 1 - page) <= 1 && <PdfPage file={data.file} page={index + 1} />}
-                </View>
-              ))}
-            </runtime.Pager>
-          </View>
-          <ClipPageBar
-            page={{ arxivId: data.file.arxivId, version: data.file.version, pageNumber: page }}
-            capture={() => capturePage(runtime, data.file, page)}
-          />
-        </>
+      <TopBar onBack={goBack} />
+      {error ? (
+        <DownloadFailure error={error} wanted={wanted} onRetry={refetch} />
+      ) : (
+        <DownloadProgress progress={progress} />
       )}
     </Screen>
   );
 }
 
-function PdfPage({ file, page }: { file: CachedPdf; page: number }): ReactElement | null {
-  const runtime = useRuntime();
-  const { data } = useQuery({
-    queryKey: ["pdf-page", file.path, page],
-    queryFn: () =>
-      pdfRenderer(runtime).ask({ kind: "draw", file, page, pixelWidth: 1200, quality: 0.85 }),
-    gcTime: 0,
-  });
-  if (!data) return null;
+function DownloadProgress({ progress }: { progress: Progress | null }): ReactElement {
+  const retryNotice = useRetryNotice("arxiv.org");
+  const amount =
+    progress &&
+    formatBytes(progress.received) + (progress.total ? ` of ${formatBytes(progress.total)}` : "");
   return (
-    <View testID={`pdf-page:${page}`} style={surfaces.fill}>
-      <Image
-        source={data.uri}
-        accessibilityLabel={`Page ${page}`}
-        contentFit="contain"
-        style={{ flex: 1 }}
-      />
-    </View>
+    <Notice
+      busy
+      title={progress ? "Downloading…" : "Opening the paper…"}
+      detail={retryNotice ?? amount}
+    >
+      <View style={{ width: 200 }}>
+        <ProgressBar
+          label="Download"
+          fraction={progress?.total ? progress.received / progress.total : 0}
+        />
+      </View>
+      <Button label="Cancel" onPress={goBack} />
+    </Notice>
+  );
+}
+
+function DownloadFailure({
+  error,
+  wanted,
+  onRetry,
+}: {
+  error: Error;
+  wanted: PaperRef;
+  onRetry(): unknown;
+}): ReactElement {
+  const paper = useStoredPaper(wanted.arxivId);
+  const kind = error instanceof Failure ? error.kind : "";
+  const version = (wanted.version ?? paper?.version ?? 0) - 1;
+  return (
+    <Notice
+      icon={kind === "offline" ? "wifi-off" : "alert-circle"}
+      title={TITLE_BY_FAILURE[kind] ?? "The download failed"}
+      detail={error.message}
+    >
+      {kind !== "withdrawn" && <Button label="Retry" icon="refresh-cw" onPress={onRetry} />}
+      {kind !== "offline" && version > 0 && (
+        <Button
+          label={`Open version ${version}`}
+          onPress={() => router.replace(routes.pdf({ ...wanted, version }))}
+        />
+      )}
+    </Notice>
   );
 }

@@ -1,29 +1,22 @@
 import { toByteArray } from "base64-js";
 
-import type { CachedPdf } from "../db/repositories/cachedPdfs";
 import type { PageCapture } from "../model/clip";
 import type { Runtime } from "../runtime/runtime";
+import type { PdfFile } from "../services/pdfEngine";
 import { pdfRenderer } from "./pdfRenderer";
 
-const bytesOf = (dataUri: string): Uint8Array =>
-  toByteArray(dataUri.slice(dataUri.indexOf(",") + 1));
+export const bytesOfDataUri = (uri: string): Uint8Array =>
+  toByteArray(uri.slice(uri.indexOf(",") + 1));
 
 export async function capturePage(
   runtime: Runtime,
-  file: CachedPdf,
+  file: PdfFile,
   page: number,
 ): Promise<PageCapture> {
-  const { ask } = pdfRenderer(runtime);
-  const [image, thumbnail, text] = await Promise.all([
-    ask({ kind: "draw", file, page, pixelWidth: 1600, quality: 0.75 }),
-    ask({ kind: "draw", file, page, pixelWidth: 420, quality: 0.7 }),
-    ask({ kind: "text", file, page }),
-  ]);
-  return {
-    image: bytesOf(image.uri),
-    thumbnail: bytesOf(thumbnail.uri),
-    text,
-    width: image.width,
-    height: image.height,
-  };
+  const { image, thumbnail, text, size } = await pdfRenderer(runtime).ask({
+    kind: "capture",
+    file,
+    page,
+  });
+  return { image: bytesOfDataUri(image), thumbnail: bytesOfDataUri(thumbnail), text, ...size };
 }

@@ -1,45 +1,87 @@
-import { type CachedPdf, findCachedPdf, saveCachedPdf } from "../db/repositories/cachedPdfs";
-import { idAsFileName, type PaperRef, versionedId } from "../model/arxivId";
-import { Failure } from "../model/failure";
-import type { RequestOptions } from "../remote/remote";
+import {
+  type CachedPdf,
+  deleteCachedPdfs,
+  findCachedPdf,
+  saveCachedPdf,
+} from "../db/repositories/cachedPdfs";
+import { findPaper, markWithdrawn, noteVersion } from "../db/repositories/papers";
+import { idAsFileName, type PaperRef } from "../model/arxivId";
+import { Failure, isFailure } from "../model/failure";
+import { downloadPdf, type PdfRequestOptions } from "../remote/arxiv/pdf";
+import { commitWithFiles } from "../runtime/commitWithFiles";
 import type { Runtime } from "../runtime/runtime";
-import { type Progress, TEMPORARY_FOLDER } from "../services/files";
+import { TEMPORARY_FOLDER } from "../services/files";
+import { pdfRenderer } from "./pdfRenderer";
+import { PDF_CACHE_BYTES, trimPdfCache } from "./trimPdfCache";
 
-const PDF_LIMIT_BYTES = 250e6;
+const PAGE_LIMIT = 5000;
 
-type Options = RequestOptions & { onProgress?(progress: Progress): void };
+/** The cached file that answers for a paper. With no version named that is the latest known, or offline any. */
+export async function findUsablePdf(
+  { db, files, network }: Runtime,
+  wanted: PaperRef,
+): Promise<CachedPdf | null> {
+  const [cached, paper] = await Promise.all([
+    findCachedPdf(db, wanted),
+    findPaper(db, wanted.arxivId),
+  ]);
+  if (!cached || (!wanted.version && cached.version < (paper?.version ?? 0) && network.isOnline()))
+    return null;
+  if ((await files.size(cached.path)) === cached.size) return cached;
+  await deleteCachedPdfs(db, [cached.path]);
+  return null;
+}
+
+async function downloadIntoCache(
+  runtime: Runtime,
+  wanted: PaperRef,
+  partial: string,
+  options: PdfRequestOptions,
+): Promise<CachedPdf> {
+  const { arxivId } = wanted;
+  const { version, size } = await downloadPdf(runtime, wanted, partial, options);
+  if (!version) throw new Failure("status", "arXiv did not say which version it sent.");
+  const pageCount = await pdfRenderer(runtime).ask({
+    kind: "count",
+    file: { path: partial, size },
+  });
+  if (pageCount > PAGE_LIMIT)
+    throw new Failure("too-large", `It has ${pageCount} pages, over the limit of 5,000.`);
+
+  const pdf = {
+    arxivId,
+    version,
+    size,
+    pageCount,
+    path: `pdfs/${idAsFileName({ arxivId, version })}.pdf`,
+  };
+  await trimPdfCache(runtime, PDF_CACHE_BYTES - size);
+  await commitWithFiles(runtime, {
+    adds: [pdf.path],
+    write: () => runtime.files.move(partial, pdf.path),
+    async commit(sql) {
+      await saveCachedPdf(sql, pdf, runtime.clock.now());
+      await noteVersion(sql, pdf);
+    },
+  });
+  return pdf;
+}
 
 /** A paper's PDF from the cache, downloaded first if it is not there. */
 export async function obtainPdf(
-  { db, remote, files, clock, newId }: Runtime,
+  runtime: Runtime,
   wanted: PaperRef,
-  options: Options,
+  options: PdfRequestOptions,
 ): Promise<CachedPdf> {
-  const cached = await findCachedPdf(db, wanted);
+  const cached = await findUsablePdf(runtime, wanted);
   if (cached) return cached;
-
-  const partial = `${TEMPORARY_FOLDER}/${newId()}.pdf`;
+  const partial = `${TEMPORARY_FOLDER}/${runtime.newId()}.pdf`;
   try {
-    const reply = await remote.download(`https://arxiv.org/pdf/${versionedId(wanted)}`, partial, {
-      ...options,
-      limitBytes: PDF_LIMIT_BYTES,
-    });
-    const head = new TextDecoder().decode(await files.read(partial, { start: 0, end: 5 }));
-    if (reply.status !== 200 || head !== "%PDF-")
-      throw new Failure("damaged", "arXiv did not send a PDF.");
-    const version =
-      wanted.version ?? Number(/v(\d+)\.pdf/.exec(reply.headers["content-disposition"] ?? "")?.[1]);
-    if (!version) throw new Failure("damaged", "arXiv did not say which version it sent.");
-    const paper = { arxivId: wanted.arxivId, version };
-    const pdf = {
-      ...paper,
-      path: `pdfs/${idAsFileName(paper)}.pdf`,
-      size: (await files.size(partial)) ?? 0,
-    };
-    await files.move(partial, pdf.path);
-    await saveCachedPdf(db, pdf, clock.now());
-    return pdf;
+    return await downloadIntoCache(runtime, wanted, partial, options);
+  } catch (error) {
+    if (isFailure(error, "withdrawn")) await markWithdrawn(runtime.db, wanted);
+    throw error;
   } finally {
-    await files.remove(partial);
+    await runtime.files.remove(partial);
   }
 }

@@ -3,8 +3,8 @@ import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 import type { Database } from "../db/database";
 import { openLibrary } from "../db/openLibrary";
 import { createRemote, type Remote } from "../remote/remote";
-import { TEMPORARY_FOLDER } from "../services/files";
 import type { Services } from "../services/services";
+import { sweepLooseFiles } from "./commitWithFiles";
 import { createToasts, type Toasts } from "./toasts";
 
 /** The running app: an entry's services and what is built on them. Operations take the parts they use. */
@@ -22,11 +22,8 @@ declare module "@tanstack/react-query" {
 }
 
 export async function openRuntime(services: Services): Promise<Runtime> {
-  const [db] = await Promise.all([
-    services.connectSql().then(openLibrary),
-    // Leftovers only waste space, so they never keep the library shut.
-    services.files.remove(TEMPORARY_FOLDER).catch(() => {}),
-  ]);
+  const db = await openLibrary(await services.connectSql());
+  await sweepLooseFiles({ db, files: services.files });
   const toasts = createToasts();
   return {
     ...services,

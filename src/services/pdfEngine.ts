@@ -1,15 +1,25 @@
+import type { DOMProps } from "expo/dom";
+
+import type { Region, Size } from "../model/pageView";
+
 export type PdfFile = { path: string; size: number };
+export type OutlineItem = { title: string; page: number; depth: number };
 
-export type PdfRequest =
-  | { kind: "describe"; file: PdfFile }
-  | { kind: "draw"; file: PdfFile; page: number; pixelWidth: number; quality: number }
-  | { kind: "text"; file: PdfFile; page: number };
+export type PdfRequest = { file: PdfFile } & (
+  | { kind: "count" | "outline" }
+  /** The page as large as fits `box`, in pixels, or just one region of that picture. */
+  | { kind: "draw"; page: number; box: Size; region?: Region }
+  | { kind: "capture"; page: number }
+  | { kind: "texts"; pages: number[] }
+);
 
+/** Images are JPEG data URIs. A `size` is the page as displayed, in points. */
 export type PdfAnswers = {
-  describe: { pageCount: number };
-  /** A JPEG as a data URI, and the page's displayed size in points. */
-  draw: { uri: string; width: number; height: number };
-  text: string;
+  count: number;
+  outline: OutlineItem[];
+  draw: { uri: string; size: Size };
+  capture: { image: string; thumbnail: string; text: string; size: Size };
+  texts: string[];
 };
 
 export type PdfJob = { id: number; request: PdfRequest };
@@ -21,5 +31,5 @@ export type PdfEngineProps = {
   finishJob(id: number, outcome: PdfOutcome): Promise<void>;
   /** A byte range of a file, as base64. */
   readRange(path: string, start: number, end: number): Promise<string>;
-  dom?: import("expo/dom").DOMProps;
+  dom?: DOMProps;
 };

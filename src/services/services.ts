@@ -11,6 +11,10 @@ import type { Sharing } from "./sharing";
 import type { SqlConnection } from "./sql";
 import type { WebPageProps } from "./webPage";
 
+/** The fonts of an exported PDF, in the order that they are tried for each character. */
+export const EXPORT_FONTS = ["text", "maths", "ideographs"] as const;
+export type ExportFont = (typeof EXPORT_FONTS)[number];
+
 export type KeyValueStore = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -22,6 +26,8 @@ export type Services = {
   connectSql(): Promise<SqlConnection>;
   keyValues: KeyValueStore;
   files: FileStore;
+  /** The bytes of a bundled font. */
+  readFont(name: ExportFont): Promise<Uint8Array>;
   network: Network;
   clock: Clock;
   newId(): string;

@@ -1,8 +1,15 @@
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 
 import { deviceBackupStore } from "../../src/storage/deviceBackupStore";
 import { memoryFiles } from "./memoryFiles";
 import { memorySqlite } from "./sqlite";
+
+const FONT_FILES = {
+  text: "dejavu-fonts-ttf/ttf/DejaVuSans.ttf",
+  maths: "dejavu-fonts-ttf/ttf/DejaVuMathTeXGyre.ttf",
+  ideographs: "@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf",
+};
 
 /** A Thursday. */
 export const TODAY = "2027-01-07";
@@ -36,6 +43,7 @@ export async function memoryServices(overrides = {}) {
       removeItem: async (key) => void values.delete(key),
     },
     files,
+    readFont: (name) => readFile(`node_modules/${FONT_FILES[name]}`),
     network: {
       isOnline: () => false,
       onChange: () => () => {},

@@ -107,6 +107,14 @@ export function markWithdrawn(sql: Sql, { arxivId, version }: PaperRef): Promise
   );
 }
 
+/** A download can reveal a version that no listing has told of. */
+export function noteVersion(sql: Sql, { arxivId, version }: PaperRef): Promise<void> {
+  return sql.run(
+    "UPDATE papers SET version = ?, completed_at = NULL WHERE arxiv_id = ? AND coalesce(version, 0) < ?",
+    [version, arxivId, version],
+  );
+}
+
 export function markOpened(sql: Sql, arxivId: string): Promise<void> {
   return sql.run(
     "INSERT OR IGNORE INTO opened_papers SELECT arxiv_id FROM papers WHERE arxiv_id = ?",

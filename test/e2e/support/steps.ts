@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { expect } from "@playwright/test";
 
 export const button = (page, name) => page.getByRole("button", { name, exact: true });
@@ -55,3 +57,32 @@ export const scrollTo = (page, locator) =>
 export const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 export const paperPath = (id) => `/paper/${encodeURIComponent(id)}`;
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
+export const pdfPath = (id, page = 1) => `/pdf/${encodeURIComponent(id)}?page=${page}`;
+
+export async function openClip(page, preview, place = 0) {
+  await preview.open("/clips");
+  await page.getByTestId("clip-card").nth(place).click();
+  await expect(page.getByTestId("ink-surface")).toBeVisible();
+}
+
+/** The bytes of the download that a button starts. */
+export async function downloadFrom(page, control) {
+  const [download] = await Promise.all([page.waitForEvent("download"), control.click()]);
+  return readFile(await download.path());
+}
+
+/** The paths of the app's files, under one of its folders. */
+export function storedFiles(page, folder) {
+  return page.evaluate(async (name) => {
+    async function list(handle, path) {
+      if (handle.kind === "file") return [path];
+      const entries = await Array.fromAsync(handle.values());
+      return (
+        await Promise.all(entries.map((entry) => list(entry, `${path}/${entry.name}`)))
+      ).flat();
+    }
+    return (await list(await navigator.storage.getDirectory(), "")).filter((path) =>
+      path.startsWith(`/files/${name}/`),
+    );
+  }, folder);
+}
