@@ -2,23 +2,54 @@ import { type ReactElement, useState } from "react";
 
 import { BottomBar } from "../components/BottomBar";
 import { Button } from "../components/Button";
+import { ConfirmSheet } from "../components/ConfirmSheet";
+import type { CachedPdf } from "../db/repositories/cachedPdfs";
+import { listClipsOfVersion } from "../db/repositories/clips";
 import { useAction } from "../hooks/useAction";
 import { useRuntime } from "../hooks/useRuntime";
-import type { Clip, ClippedPage, PageCapture } from "../model/clip";
+import type { Clip } from "../model/clip";
+import { messageOf } from "../model/failure";
+import { capturePage } from "../reader/capturePage";
 import { NoteSheet } from "./NoteSheet";
-import { saveClip } from "./saveClip";
+import { deleteClips, saveClip } from "./saveClip";
 
-type Props = { page: ClippedPage; capture(): Promise<PageCapture> };
-
-/** The reader's Clip page and Add note. */
-export function ClipPageBar({ page, capture }: Props): ReactElement {
+/** The reader's Clip page and Add note. `clip` is the page's newest, if it has one. */
+export function ClipPageBar({
+  pdf,
+  page,
+  clip,
+}: {
+  pdf: CachedPdf;
+  page: number;
+  clip?: Clip;
+}): ReactElement {
   const runtime = useRuntime();
-  const [clip, setClip] = useState<Clip | null>(null);
-  const [noting, setNoting] = useState(false);
-  const clipPage = useAction(async () => {
-    setClip(await saveClip(runtime, page, await capture()));
-    runtime.toasts.show(`Page ${page.pageNumber} clipped`);
-  });
+  const { db, toasts } = runtime;
+  const [sheet, setSheet] = useState<"again" | "note" | null>(null);
+
+  const clipPage = useAction(
+    async (confirmed: boolean) => {
+      const asks =
+        !confirmed &&
+        (await listClipsOfVersion(db, pdf)).some(({ pageNumber }) => pageNumber === page);
+      setSheet(asks ? "again" : null);
+      if (asks) return;
+      const { id } = await saveClip(
+        runtime,
+        { arxivId: pdf.arxivId, version: pdf.version, pageNumber: page },
+        await capturePage(runtime, pdf, page),
+      );
+      toasts.show(`Page ${page} clipped`, { label: "Undo", run: () => deleteClips(runtime, [id]) });
+    },
+    (error) => toasts.showError(`Page ${page} was not clipped. ${messageOf(error)}`),
+  );
+
+  function openNote(): void {
+    // Its Undo would otherwise sit over the note, and take the note with it.
+    toasts.dismiss();
+    setSheet("note");
+  }
+
   return (
     <>
       <BottomBar>
@@ -27,20 +58,33 @@ export function ClipPageBar({ page, capture }: Props): ReactElement {
           icon="paperclip"
           label="Clip page"
           busy={clipPage.busy}
-          onPress={clipPage.run}
+          onPress={() => clipPage.run(false)}
         />
-        {clip?.pageNumber === page.pageNumber && (
+        {clip && (
           <Button
             floating
             kind="primary"
             icon="edit-3"
-            label="Add note"
-            onPress={() => setNoting(true)}
+            label={clip.note ? "Edit note" : "Add note"}
+            onPress={openNote}
           />
         )}
       </BottomBar>
+      <ConfirmSheet
+        open={sheet === "again"}
+        title="Clip again?"
+        detail={`Page ${page} is already in your clips. A second clip has its own note and ink.`}
+        confirmLabel="Clip again"
+        onConfirm={() => clipPage.run(true)}
+        onCancel={() => setSheet(null)}
+      />
       {clip && (
-        <NoteSheet key={clip.id} clip={clip} open={noting} onClose={() => setNoting(false)} />
+        <NoteSheet
+          key={clip.id}
+          clip={clip}
+          open={sheet === "note"}
+          onClose={() => setSheet(null)}
+        />
       )}
     </>
   );

@@ -1,33 +1,48 @@
-import { insertClip } from "../db/repositories/clips";
+import { deleteClipRows, insertClip } from "../db/repositories/clips";
+import { imagePath, insertImage } from "../db/repositories/images";
+import { findPaper } from "../db/repositories/papers";
 import type { Clip, ClippedPage, PageCapture } from "../model/clip";
+import { completePaper } from "../paper/completePaper";
+import { commitWithFiles } from "../runtime/commitWithFiles";
 import type { Runtime } from "../runtime/runtime";
 
-/** Files first and the row last, so that a clip never lacks its images. */
 export async function saveClip(
-  { db, files, clock, newId }: Runtime,
+  runtime: Runtime,
   page: ClippedPage,
-  capture: PageCapture,
+  { image, thumbnail, text, width, height }: PageCapture,
 ): Promise<Clip> {
-  const id = newId();
-  const now = clock.now();
+  const { db, files, clock, newId } = runtime;
+  // A reader opened from a link has no stored paper yet.
+  if (!(await findPaper(db, page.arxivId)))
+    await completePaper(runtime, page.arxivId, { urgency: "tapped" });
+
   const clip: Clip = {
     ...page,
-    id,
-    pageWidth: capture.width,
-    pageHeight: capture.height,
-    pageImagePath: `clips/${id}.jpg`,
-    thumbnailPath: `clips/${id}-thumbnail.jpg`,
+    id: newId(),
+    pageWidth: width,
+    pageHeight: height,
+    pageImagePath: imagePath(newId()),
+    thumbnailPath: imagePath(newId()),
     note: "",
-    createdAt: now,
-    updatedAt: now,
+    overlongNote: null,
+    createdAt: clock.now(),
+    updatedAt: clock.now(),
   };
-  try {
-    await files.write(clip.pageImagePath, capture.image);
-    await files.write(clip.thumbnailPath, capture.thumbnail);
-    await insertClip(db, clip, capture.text);
-    return clip;
-  } catch (error) {
-    await Promise.allSettled([files.remove(clip.pageImagePath), files.remove(clip.thumbnailPath)]);
-    throw error;
-  }
+  await commitWithFiles(runtime, {
+    adds: [clip.pageImagePath, clip.thumbnailPath],
+    async write() {
+      await files.write(clip.pageImagePath, image);
+      await files.write(clip.thumbnailPath, thumbnail);
+    },
+    async commit(sql) {
+      await insertImage(sql, clip.pageImagePath, image);
+      await insertImage(sql, clip.thumbnailPath, thumbnail);
+      await insertClip(sql, clip, text);
+    },
+  });
+  return clip;
+}
+
+export function deleteClips(runtime: Runtime, ids: string[]): Promise<void> {
+  return commitWithFiles(runtime, { commit: (sql) => deleteClipRows(sql, ids) });
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ClipScreen } from "../../clips/view/ClipScreen";
+import { ClipScreen } from "../../clips/ClipScreen";
 
 export { RouteFailure as ErrorBoundary } from "../../shell/RouteFailure";
 
