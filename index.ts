@@ -1,7 +1,10 @@
 import "./src/prelude";
+import Constants from "expo-constants";
 import { File } from "expo-file-system";
 import { openURL } from "expo-linking";
+import { Platform } from "react-native";
 
+import { deviceCloud } from "./src/device/cloud";
 import { DevicePager } from "./src/device/DevicePager";
 import { DeviceWebPage } from "./src/device/DeviceWebPage";
 import { exportFontUri } from "./src/device/exportFonts";
@@ -25,7 +28,12 @@ start({
   openLink: openURL,
   thump,
   backupStore: deviceBackupStore(deviceFiles),
+  storePage: Platform.select({
+    ios: Constants.expoConfig?.ios?.appStoreUrl,
+    android: Constants.expoConfig?.android?.playStoreUrl,
+  }),
   billing: null,
+  cloud: deviceCloud(),
   Pager: DevicePager,
   WebPage: DeviceWebPage,
   PdfEngine,

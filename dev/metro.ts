@@ -1,19 +1,11 @@
 import { spawn } from "node:child_process";
-import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
 import { createInterface } from "node:readline";
 import { setTimeout as sleep } from "node:timers/promises";
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
-}
+import { freePort } from "./ports";
 
 /** Starts the bundler on a spare port, and resolves with the port once it answers. It lives as long as this process. */
-export async function startMetro(): Promise<number> {
+export async function startMetro(onExit: (code: number) => void): Promise<number> {
   const port = await freePort();
   const metro = spawn(
     process.execPath,
@@ -35,7 +27,7 @@ export async function startMetro(): Promise<number> {
     "line",
     (line) => line.includes(`:${port}`) || console.log(line),
   );
-  metro.on("exit", (code) => process.exit(code ?? 1));
+  metro.on("exit", (code) => onExit(code ?? 1));
   process.on("exit", () => metro.kill());
 
   while (!(await fetch(`http://localhost:${port}/status`).catch(() => null))) await sleep(200);

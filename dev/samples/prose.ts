@@ -173,3 +173,7 @@ export function sampleAbstract(dice: Dice): string {
 export function sampleParagraph(dice: Dice): string {
   return Array.from({ length: 5 }, () => sampleSentence(dice)).join(" ");
 }
+
+export const SAMPLE_NAMES = GIVEN_NAMES.flatMap((given) =>
+  FAMILY_NAMES.map((family) => ({ given, family })),
+);

@@ -6,8 +6,14 @@ import { Writable } from "node:stream";
 
 import type { Day } from "../../src/model/day";
 import { HOSTS } from "../../src/remote/hosts";
-import { HOSTS_PATH, type PreviewSettings, SETTINGS_ELEMENT_ID } from "../previewSettings";
+import {
+  BACKUPS_PATH,
+  HOSTS_PATH,
+  type PreviewSettings,
+  SETTINGS_ELEMENT_ID,
+} from "../previewSettings";
 import type { AppSource } from "./appSource";
+import { backupShelf } from "./backupShelf";
 import { type Hosts, notFound, textReply } from "./hostReply";
 
 /** Read at every request, so a test may change them as it goes. */
@@ -66,10 +72,18 @@ export async function startPreviewServer(
   options: PreviewOptions,
   port: number = 0,
 ): Promise<PreviewServer> {
-  // A host that cannot be reached looks to the app as it would on a phone: a dropped connection.
-  const server = createServer(
-    (request, response) => void answer(options, request, response).catch(() => response.destroy()),
-  );
+  const backups = backupShelf();
+  const server = createServer((request, response) => {
+    const [, backupId] = request.url?.startsWith(BACKUPS_PATH)
+      ? request.url.split(`${BACKUPS_PATH}/`)
+      : [];
+    const answered =
+      backupId === undefined
+        ? answer(options, request, response)
+        : backups(backupId, request).then((reply) => send(reply, response));
+    // A host that cannot be reached looks to the app as it would on a phone: a dropped connection.
+    answered.catch(() => response.destroy());
+  });
   server.on("upgrade", (request, socket, head) =>
     options.app?.upgrade ? options.app.upgrade(request, socket, head) : socket.destroy(),
   );

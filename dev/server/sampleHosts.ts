@@ -4,6 +4,8 @@ import { arxivHtml } from "./arxiv/html";
 import { arxivListings } from "./arxiv/listings";
 import { arxivPdf } from "./arxiv/pdf";
 import { type Hosts, notFound } from "./hostReply";
+import { inspireAuthors } from "./inspire/authors";
+import { inspireBibtex, inspireLiterature } from "./inspire/literature";
 
 const BY_PREFIX: [string, Hosts][] = [
   ["arxiv.org/list/", arxivListings],
@@ -13,6 +15,9 @@ const BY_PREFIX: [string, Hosts][] = [
   ["arxiv.org/html/", arxivHtml],
   ["arxiv.org/abs/", arxivAbstractPage],
   ["export.arxiv.org/", arxivApi],
+  ["inspirehep.net/api/authors", inspireAuthors],
+  ["inspirehep.net/api/literature", inspireLiterature],
+  ["inspirehep.net/api/arxiv/", inspireBibtex],
 ];
 
 /** Speaks the public hosts' own addresses and formats, from invented sample data. */

@@ -1,24 +1,25 @@
 import { addMonths } from "date-fns";
 
 import type { Entitlement } from "../../src/model/entitlement";
-import { Failure } from "../../src/model/failure";
 import type { Billing } from "../../src/services/billing";
 import type { Clock } from "../../src/services/clock";
-import type { Network } from "../../src/services/network";
 import type { KeyValueStore } from "../../src/services/services";
 import { readSetting, type Setting, writeSetting } from "../../src/storage/setting";
 
 const RECEIPT: Setting<Entitlement | null> = { key: "local-billing-receipt", initial: null };
 
-export function localBilling(store: KeyValueStore, clock: Clock, network: Network): Billing {
+/** Grants whatever is bought, at sample prices. Nothing renews, so `--today` can reach a lapsed subscription. */
+export function localBilling(store: KeyValueStore, clock: Clock): Billing {
   return {
-    offers: async () => [{ id: "monthly", title: "Monthly", price: "$1.99 a month" }],
+    offers: async () => [
+      { id: "monthly", title: "Monthly", price: "$1.99" },
+      { id: "yearly", title: "Yearly", price: "$17.99" },
+    ],
     async purchase(productId) {
-      if (!network.isOnline()) throw new Failure("offline", "You are offline.");
       const entitlement = {
         productId,
         active: true,
-        expiresAt: addMonths(clock.now(), 1).getTime(),
+        expiresAt: addMonths(clock.now(), productId === "yearly" ? 12 : 1).getTime(),
       };
       await writeSetting(store, RECEIPT, entitlement);
       return entitlement;

@@ -18,16 +18,14 @@ type Props = {
 };
 
 /** A line of status beside content that stays usable. */
-export function Banner({
-  text,
-  icon = "info",
-  busy,
-  tone = "second",
-  action,
-}: Props): ReactElement {
+export function Banner({ text, icon, busy, tone = "second", action }: Props): ReactElement {
   return (
     <View style={[surfaces.card, styles.banner]} aria-live="polite">
-      {busy ? <Spinner /> : <Icon name={icon} size={16} tone={tone} />}
+      {busy ? (
+        <Spinner />
+      ) : (
+        <Icon name={icon ?? (tone === "danger" ? "alert-circle" : "info")} size={16} tone={tone} />
+      )}
       <Text variant="label" tone={tone} style={styles.text}>
         {text}
       </Text>

@@ -7,8 +7,9 @@ import { surfaces } from "./surfaces";
 import { Text } from "./Text";
 
 /** Rows on one rounded ground, with a line between them. */
-export function Card({ children }: { children: ReactNode }): ReactElement {
+export function Card({ children }: { children: ReactNode }): ReactElement | null {
   const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
   return (
     <View>
       {rows.map((row, place) => (

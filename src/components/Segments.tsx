@@ -10,7 +10,7 @@ import { Text } from "./Text";
 type Props<Value> = {
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   floating?: boolean;
   /** Tabs change what the screen shows; radios choose a setting. */
   role?: "tab" | "radio";

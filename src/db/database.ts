@@ -1,3 +1,4 @@
+import { takingTurns } from "../model/turns";
 import type { SqlConnection, SqlValue } from "../services/sql";
 
 /** What a repository receives: the database, or a caller's transaction to join. */
@@ -29,7 +30,7 @@ function sqlOver(all: Sql["all"], transaction: Sql["transaction"]): Sql {
 /** Statements and transactions take turns, so that nothing reads or joins another's unfinished work. */
 export function databaseOver(connection: SqlConnection): Database {
   const listeners = new Set<(tables: Set<string>) => void>();
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = takingTurns();
 
   function takeTurn<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
     const written = new Set<string>();
@@ -41,13 +42,11 @@ export function databaseOver(connection: SqlConnection): Database {
       },
       (nested) => nested(sql),
     );
-    const turn = lastTurn.then(async () => {
+    return inTurn(async () => {
       const result = await work(sql);
       if (written.size > 0) listeners.forEach((listener) => listener(written));
       return result;
     });
-    lastTurn = turn.catch(() => {});
-    return turn;
   }
 
   return {

@@ -8,7 +8,7 @@ import type { Services } from "../services/services";
 /** The services whose libraries run on phones and in a browser alike, so both entries use them. */
 export const portableServices: Pick<Services, "connectSql" | "keyValues" | "newId" | "deviceName"> =
   {
-    connectSql: () => openAsync({ name: "daysheaf.sqlite" }),
+    connectSql: (name) => openAsync({ name: `${name}.sqlite` }),
     keyValues: AsyncStorage,
     newId: randomUUID,
     deviceName: Constants.deviceName ?? "Unnamed device",

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
-/** Runs on mount, and each time the app comes back to the foreground. */
-export function useForeground(handler: () => void): void {
+/** Runs on mount, each time the app comes back to the foreground, and whenever `circumstance` changes. */
+export function useForeground(handler: () => unknown, circumstance?: string | boolean): void {
   const onForeground = useEffectEvent(handler);
   useEffect(() => {
     onForeground();
@@ -10,5 +10,5 @@ export function useForeground(handler: () => void): void {
       if (state === "active") onForeground();
     });
     return () => subscription.remove();
-  }, []);
+  }, [circumstance]);
 }

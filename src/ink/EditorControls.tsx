@@ -71,7 +71,6 @@ export function EditorControls({ desk, session, scale, onZoom }: Props): ReactEl
         </View>
         {failure !== null && (
           <Banner
-            icon="alert-circle"
             tone="danger"
             text={`The ink is not saved yet. ${messageOf(failure)}`}
             action={{ label: "Retry", run: () => finish.run("keep") }}

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Sql } from "../db/database";
 import { readInk, settleInkDraft, writeInkDraft } from "../db/repositories/ink";
 import type { InkStroke } from "../model/ink";
+import { takingTurns } from "../model/turns";
 
 const UNDO_STEPS = 200;
 
@@ -44,11 +45,11 @@ export async function openInkSession(db: Sql, clipId: string): Promise<InkSessio
   const ink = await readInk(db, clipId);
   const state = createStore<InkState>(() => ({ ...settled(ink.strokes), hasDraft: ink.hasDraft }));
   let { nextSeq, strokes: stored } = ink;
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const inTurn = takingTurns();
 
   /** Writes whatever differs by the time its turn comes, so a slow or failed write is made good by the next. */
   function write(outcome?: "keep" | "discard"): Promise<void> {
-    const turn = lastWrite.then(async () => {
+    const turn = inTurn(async () => {
       const { strokes } = state.getState();
       await db.transaction(async (sql) => {
         if (strokes !== stored && outcome !== "discard")
@@ -60,7 +61,7 @@ export async function openInkSession(db: Sql, clipId: string): Promise<InkSessio
         outcome && state.getState().strokes === strokes ? settled(stored) : { failure: null },
       );
     });
-    lastWrite = turn.catch((failure) => state.setState({ failure }));
+    turn.catch((failure) => state.setState({ failure }));
     return turn;
   }
 

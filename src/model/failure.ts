@@ -20,3 +20,7 @@ export function cancelled(): Failure {
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
+
+export function offline(): Failure {
+  return new Failure("offline", "You are offline.");
+}

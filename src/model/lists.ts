@@ -8,3 +8,9 @@ export function moved<Item>(list: Item[], from: number, to: number): Item[] {
   result.splice(Math.max(0, to), 0, ...result.splice(from, 1));
   return result;
 }
+
+export function chunksOf<Item>(list: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(list.length / size) }, (_, chunk) =>
+    list.slice(chunk * size, (chunk + 1) * size),
+  );
+}

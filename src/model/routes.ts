@@ -10,4 +10,5 @@ export const routes = {
   pdf: (paper: PaperRef, page?: number): string =>
     `/pdf/${segment(paper)}${page ? `?page=${page}` : ""}`,
   clip: (clipId: string): string => `/clip/${encodeURIComponent(clipId)}`,
+  bundle: (bundleId: string): string => `/bundle/${encodeURIComponent(bundleId)}`,
 };

@@ -102,7 +102,7 @@ function Outline({ pdf, onChoose }: ContentsProps): ReactElement {
     queryKey: ["pdf-outline", pdf.path],
     queryFn: () => pdfRenderer(runtime).ask({ kind: "outline", file: pdf }),
   });
-  if (error) return <Banner icon="alert-circle" tone="danger" text={error.message} />;
+  if (error) return <Banner tone="danger" text={error.message} />;
   if (!data) return <Banner busy text="Reading the outline…" />;
   if (data.length === 0) return <Banner text="This PDF has no outline" />;
   return (

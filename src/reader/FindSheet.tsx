@@ -43,7 +43,7 @@ function Matches({
   const matches = findInPages(texts, query, PAGES_LISTED);
   return (
     <>
-      {error && <Banner icon="alert-circle" tone="danger" text={error.message} />}
+      {error && <Banner tone="danger" text={error.message} />}
       {!whole && !error && (
         <Banner busy text={`Reading page ${texts.length + 1} of ${pdf.pageCount}…`} />
       )}

@@ -1,7 +1,7 @@
 import axios from "axios";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { Failure } from "../model/failure";
+import { Failure, offline } from "../model/failure";
 import type { DownloadReply, Progress } from "../services/files";
 import type { Services } from "../services/services";
 import { guardTransfer, type TransferControls } from "./guardTransfer";
@@ -49,7 +49,7 @@ export function createRemote(
   }));
 
   function requireConnection(): void {
-    if (!network.isOnline()) throw new Failure("offline", "You are offline.");
+    if (!network.isOnline()) throw offline();
   }
 
   async function request<Reply extends { status: number }>(

@@ -22,7 +22,7 @@ declare module "@tanstack/react-query" {
 }
 
 export async function openRuntime(services: Services): Promise<Runtime> {
-  const db = await openLibrary(await services.connectSql());
+  const db = await openLibrary(await services.connectSql("library"));
   await sweepLooseFiles({ db, files: services.files });
   const toasts = createToasts();
   return {

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { BackupStore } from "./backupStore";
 import type { Billing } from "./billing";
 import type { Clock } from "./clock";
+import type { Cloud } from "./cloud";
 import type { FileStore } from "./files";
 import type { Network } from "./network";
 import type { PagerProps } from "./pager";
@@ -23,7 +24,8 @@ export type KeyValueStore = {
 
 /** Everything that an entry point hands to the app. */
 export type Services = {
-  connectSql(): Promise<SqlConnection>;
+  /** "library" is the user's data, and "staging" where a backup is checked before it replaces that. */
+  connectSql(name: "library" | "staging"): Promise<SqlConnection>;
   keyValues: KeyValueStore;
   files: FileStore;
   /** The bytes of a bundled font. */
@@ -37,9 +39,13 @@ export type Services = {
   /** The haptic that marks a long press. */
   thump(): void;
   deviceName: string;
+  /** Where Rate leads. */
+  storePage?: string;
   backupStore: BackupStore;
   /** Null in a build that sells nothing. */
   billing: Billing | null;
+  /** Null in a build with no Firebase project. */
+  cloud: Cloud | null;
   Pager: ComponentType<PagerProps>;
   WebPage: ComponentType<WebPageProps>;
   PdfEngine: ComponentType<PdfEngineProps>;

@@ -8,7 +8,7 @@ const WRITES = /^\s*(INSERT|REPLACE|UPDATE|DELETE|COMMIT|CREATE|DROP)/;
  * "once" fails one, "full" fails all the rest, and "kill" never returns from one.
  */
 export async function faultyRuntime(services) {
-  const connection = await services.connectSql();
+  const connection = await services.connectSql("library");
   let plan = { allow: Infinity };
   let onKill;
 
@@ -39,7 +39,8 @@ export async function faultyRuntime(services) {
     ...services,
     files,
     backupStore: deviceBackupStore(files),
-    connectSql: async () => ({ ...connection, execute }),
+    connectSql: async (name) =>
+      name === "library" ? { ...connection, execute } : services.connectSql(name),
   });
 
   return {

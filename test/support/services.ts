@@ -33,10 +33,11 @@ export function virtualClock(today = TODAY) {
 /** One device's services, in memory and offline. Opening a runtime on them twice is a restart. */
 export async function memoryServices(overrides = {}) {
   const connection = await memorySqlite();
+  const staging = await memorySqlite();
   const files = memoryFiles();
   const values = new Map();
   return {
-    connectSql: async () => connection,
+    connectSql: async (name) => (name === "library" ? connection : staging),
     keyValues: {
       getItem: async (key) => values.get(key) ?? null,
       setItem: async (key, value) => void values.set(key, value),
@@ -58,6 +59,7 @@ export async function memoryServices(overrides = {}) {
     deviceName: "Test device",
     backupStore: deviceBackupStore(files),
     billing: null,
+    cloud: null,
     ...overrides,
   };
 }

@@ -12,6 +12,7 @@ export const papers = [
     doi TEXT,
     has_html INTEGER,
     withdrawn_version INTEGER,
+    withdrawn INTEGER AS (withdrawn_version >= version),
     submitted_at INTEGER,
     updated_at INTEGER,
     stored_at INTEGER NOT NULL,

@@ -16,6 +16,7 @@ export const library = [
     PRIMARY KEY (bundle_id, arxiv_id)
   ) STRICT`,
   "CREATE INDEX bundle_items_by_paper ON bundle_items (arxiv_id)",
+  "CREATE INDEX bundle_items_in_order ON bundle_items (bundle_id, position)",
   `CREATE TABLE read_next (
     arxiv_id TEXT PRIMARY KEY NOT NULL REFERENCES papers (arxiv_id),
     position INTEGER NOT NULL,

@@ -1,9 +1,15 @@
 export const backups = [
+  // What each backup's record in the user's account still needs. `record` is null when it is to be deleted.
+  `CREATE TABLE pending_records (
+    uid TEXT NOT NULL,
+    backup_id TEXT NOT NULL,
+    record TEXT,
+    refusal TEXT,
+    PRIMARY KEY (uid, backup_id)
+  ) STRICT`,
   `CREATE TABLE backups (
     id TEXT PRIMARY KEY NOT NULL,
-    created_at INTEGER NOT NULL,
-    size_bytes INTEGER NOT NULL,
-    device_name TEXT NOT NULL,
-    schema_version INTEGER NOT NULL
+    digest TEXT NOT NULL,
+    uid TEXT
   ) STRICT`,
 ];

@@ -27,7 +27,7 @@ export function listClipCards(
     "clips.arxiv_id IN (SELECT arxiv_id FROM bundle_items WHERE bundle_id = ?)": bundleId,
   }).filter(([, value]) => value);
   return sql.all(
-    `SELECT ${CLIP_COLUMNS}, title, papers.version AS latestVersion, withdrawn_version >= papers.version AS withdrawn
+    `SELECT ${CLIP_COLUMNS}, title, papers.version AS latestVersion, papers.withdrawn
      FROM ${match ? "clip_search CROSS JOIN clips ON seq = clip_search.rowid" : "clips"} CROSS JOIN papers USING (arxiv_id)
      WHERE ${conditions.map(([condition]) => condition).join(" AND ") || "true"}
      ORDER BY ${match ? "clip_search.rowid" : "seq"} DESC LIMIT ?`,

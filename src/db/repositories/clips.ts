@@ -76,3 +76,10 @@ export async function deleteClipRows(sql: Sql, ids: string[]): Promise<string[]>
   await deleteImages(sql, paths);
   return paths;
 }
+
+export function findClipByImage(sql: Sql, path: string): Promise<Clip | null> {
+  return sql.first(
+    `SELECT ${CLIP_COLUMNS} FROM clips WHERE ? IN (page_image_path, thumbnail_path)`,
+    [path],
+  );
+}

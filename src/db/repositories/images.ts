@@ -1,4 +1,4 @@
-import { fingerprintOf } from "../../storage/checksum";
+import { type Fingerprint, fingerprintOf } from "../../storage/checksum";
 import type { Sql } from "../database";
 
 export const imagePath = (id: string): string => `clips/${id}.jpg`;
@@ -17,5 +17,19 @@ export function deleteImages(sql: Sql, paths: string[]): Promise<void> {
 export async function sumImageBytes(sql: Sql): Promise<number> {
   return (
     (await sql.first<{ bytes: number | null }>("SELECT sum(size) AS bytes FROM images"))?.bytes ?? 0
+  );
+}
+
+export type StoredImage = Fingerprint & { path: string };
+
+export function listImages(sql: Sql): Promise<StoredImage[]> {
+  return sql.all("SELECT path, size, crc32 FROM images");
+}
+
+/** Takes [from, to] pairs. The clips follow their images. */
+export function renameImages(sql: Sql, renamings: [string, string][]): Promise<void> {
+  return sql.run(
+    "UPDATE images SET path = pair.value ->> 1 FROM json_each(?) AS pair WHERE images.path = pair.value ->> 0",
+    [JSON.stringify(renamings)],
   );
 }

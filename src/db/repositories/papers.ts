@@ -1,4 +1,5 @@
 import type { PaperRef } from "../../model/arxivId";
+import { chunksOf } from "../../model/lists";
 import type { ListedPaper, Paper, PaperSummary } from "../../model/paper";
 import { searchWords } from "../../model/searchText";
 import { foldAuthors } from "../../model/wording";
@@ -12,7 +13,7 @@ const BATCH_SIZE = 25;
 export const PAPER_COLUMNS = `papers.arxiv_id AS arxivId, papers.version, papers.title, papers.abstract, papers.authors,
   papers.primary_category AS primaryCategory, papers.categories, papers.comments, papers.journal_ref AS journalRef,
   papers.has_html AS hasHtml, papers.doi, papers.submitted_at AS submittedAt, papers.updated_at AS updatedAt,
-  papers.withdrawn_version >= papers.version AS withdrawn`;
+  papers.withdrawn`;
 export const SUMMARY_COLUMNS = "papers.arxiv_id AS arxivId, papers.title, papers.byline";
 
 export type PaperRow = Omit<Paper, "authors" | "categories" | "hasHtml" | "withdrawn"> & {
@@ -57,8 +58,8 @@ export async function saveListedPapers(
   papers: ListedPaper[],
   now: number,
 ): Promise<void> {
-  for (let start = 0; start < papers.length; start += BATCH_SIZE) {
-    const rows = papers.slice(start, start + BATCH_SIZE).map((paper) => ({
+  for (const batch of chunksOf(papers, BATCH_SIZE)) {
+    const rows = batch.map((paper) => ({
       ...paper,
       byline: foldAuthors(paper.authors),
       searchText: searchableText(paper.arxivId, paper.title, ...paper.authors),

@@ -1,0 +1,6 @@
+import { initializeApp } from "firebase-admin/app";
+
+initializeApp();
+
+export { deleteAccount } from "./deleteAccount";
+export { recordBackup } from "./recordBackup";

@@ -1,0 +1,36 @@
+import type { Sql } from "../database";
+
+export type ReadNextItem = {
+  arxivId: string;
+  position: number | null;
+  addedAt: number;
+  done: number;
+};
+
+export function findReadNextItem(sql: Sql, arxivId: string): Promise<ReadNextItem | null> {
+  return sql.first(
+    "SELECT arxiv_id AS arxivId, position, added_at AS addedAt, done FROM read_next WHERE arxiv_id = ?",
+    [arxivId],
+  );
+}
+
+/** With no position the paper goes last. One that is already there keeps its place. */
+export function putInReadNext(
+  sql: Sql,
+  { arxivId, position, addedAt, done }: ReadNextItem,
+): Promise<void> {
+  return sql.run(
+    `INSERT INTO read_next (arxiv_id, added_at, done, position)
+     SELECT ?, ?, ?, coalesce(?, max(position) + 1, 0) FROM read_next WHERE true
+     ON CONFLICT DO UPDATE SET done = excluded.done`,
+    [arxivId, addedAt, done, position],
+  );
+}
+
+export function removeFromReadNext(sql: Sql, arxivId: string): Promise<void> {
+  return sql.run("DELETE FROM read_next WHERE arxiv_id = ?", [arxivId]);
+}
+
+export function setReadNextDone(sql: Sql, arxivId: string, done: boolean): Promise<void> {
+  return sql.run("UPDATE read_next SET done = ? WHERE arxiv_id = ?", [Number(done), arxivId]);
+}

@@ -1,0 +1,7 @@
+export type Backup = {
+  id: string;
+  createdAt: number;
+  sizeBytes: number;
+  deviceName: string;
+  schemaVersion: number;
+};
