@@ -69,7 +69,7 @@ export function ClipControls({ clip, inkFailure, desk }: Props): ReactElement {
             onPress={() => setSheet("delete")}
           />
         </View>
-        {inkFailure && <Banner icon="alert-circle" tone="danger" text={inkFailure.message} />}
+        {inkFailure && <Banner tone="danger" text={inkFailure.message} />}
         {clip.overlongNote !== null && (
           <Banner
             tone="warning"

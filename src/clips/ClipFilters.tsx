@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { Banner } from "../components/Banner";
 import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { Chip, ChipRow } from "../components/Chip";
@@ -10,6 +11,8 @@ import { Sheet } from "../components/Sheet";
 import { surfaces } from "../components/surfaces";
 import { type ClipFilter, listClippedPapers } from "../db/repositories/clipCards";
 import { useStored } from "../hooks/useStored";
+import { BundleRow } from "../library/BundleRow";
+import { useBundles } from "../library/useBundles";
 import { space } from "../styles/tokens";
 
 export const NO_FILTER: ClipFilter = { query: "", arxivId: null, bundleId: null };
@@ -19,6 +22,8 @@ type Props = { filter: ClipFilter; total: number; onChange(filter: ClipFilter): 
 
 export function ClipFilters({ filter, total, onChange }: Props): ReactElement {
   const [sheet, setSheet] = useState<"paper" | "bundle" | null>(null);
+
+  const bundles = useBundles() ?? [];
 
   function narrow(change: Partial<ClipFilter>): void {
     setSheet(null);
@@ -45,7 +50,28 @@ export function ClipFilters({ filter, total, onChange }: Props): ReactElement {
           chosen={filter.arxivId !== null}
           onPress={() => setSheet("paper")}
         />
+        <Chip
+          label={bundles.find(({ id }) => id === filter.bundleId)?.name ?? "Bundle"}
+          aria-label="Filter by bundle"
+          opensMenu
+          chosen={filter.bundleId !== null}
+          onPress={() => setSheet("bundle")}
+        />
       </ChipRow>
+      <Sheet open={sheet === "bundle"} title="Filter by bundle" onClose={() => setSheet(null)}>
+        {bundles.length === 0 && (
+          <Banner text="You have no bundles yet. Make one in the Library." />
+        )}
+        <Card>
+          {bundles.map((bundle) => (
+            <BundleRow
+              key={bundle.id}
+              bundle={bundle}
+              onPress={() => narrow({ bundleId: bundle.id })}
+            />
+          ))}
+        </Card>
+      </Sheet>
       <Sheet open={sheet === "paper"} title="Filter by paper" onClose={() => setSheet(null)}>
         <ClippedPapers onChoose={(arxivId) => narrow({ arxivId })} />
       </Sheet>

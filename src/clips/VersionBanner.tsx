@@ -49,7 +49,6 @@ function NewerVersion({ clip, newer }: { clip: Clip; newer: PaperRef }): ReactEl
   if (error)
     return (
       <Banner
-        icon="alert-circle"
         tone="danger"
         text={`Version ${newer.version} is out. ${error.message}`}
         action={{ label: "Retry", run: refetch }}
@@ -71,7 +70,7 @@ function MatchingPage({ clip, pdf }: { clip: Clip; pdf: CachedPdf }): ReactEleme
     tables: [],
     read: (sql) => findPageText(sql, clip.id),
   });
-  if (error) return <Banner icon="alert-circle" tone="danger" text={error.message} />;
+  if (error) return <Banner tone="danger" text={error.message} />;
   if (!whole || clippedText === undefined)
     return <Banner busy text={`Comparing page ${texts.length} of ${pdf.pageCount}…`} />;
   const page = bestMatchingPage(clippedText, texts);

@@ -9,8 +9,12 @@ import { IconButton } from "../components/IconButton";
 import { MathText } from "../components/MathText";
 import { PaperRow } from "../components/PaperRow";
 import { surfaces } from "../components/surfaces";
+import { SwipeRow } from "../components/SwipeRow";
 import { Text } from "../components/Text";
 import type { PaperMark } from "../db/repositories/paperMarks";
+import { useRuntime } from "../hooks/useRuntime";
+import { SaveButtons } from "../library/SaveButtons";
+import { usePaperActions } from "../library/usePaperActions";
 import type { MergedEntry } from "../model/feedMerge";
 import { type EntryKind, formatListingNumber } from "../model/listing";
 import { routes } from "../model/routes";
@@ -31,6 +35,11 @@ const MARKS: Record<PaperMark, { name: IconName; label: string }> = {
   bundled: { name: "folder", label: "In a bundle" },
 };
 
+const GESTURES = [
+  { name: "queue", label: "Add to Read Next" },
+  { name: "bundle", label: "Add to bundle" },
+];
+
 const AUTHORS_WHEN_EXPANDED = 30;
 
 type Props = { entry: MergedEntry; marks?: PaperMark[]; expanded: boolean; onToggle(): void };
@@ -43,44 +52,68 @@ export function FeedRow({
 }: Props): ReactElement {
   const elsewhere =
     alsoListed.length > 0 && `also ${alsoListed.map(formatListingNumber).join(", ")}`;
+  const { thump } = useRuntime();
+  const { queue, chooseBundles } = usePaperActions(paper.arxivId);
+
+  function hold(): void {
+    thump();
+    chooseBundles();
+  }
+
   return (
     <>
-      <View>
-        <PaperRow
-          testID={`feed-row:${subject}:${index}:${paper.arxivId}`}
-          number={index}
-          title={paper.title}
-          byline={foldAuthors(paper.authors, expanded ? AUTHORS_WHEN_EXPANDED : undefined)}
-          onPress={() => router.navigate(routes.paper(paper.arxivId))}
-        >
-          {paper.comments !== null && (expanded || kind === "replacement") && (
-            <MathText
-              variant="label"
-              tone="muted"
-              numberOfLines={expanded ? undefined : 3}
-              source={paper.comments}
+      <SwipeRow label="Read Next" icon="bookmark" onSwipe={queue}>
+        {(swiping) => (
+          <>
+            <PaperRow
+              accessibilityActions={GESTURES}
+              onAccessibilityAction={({ nativeEvent }) =>
+                nativeEvent.actionName === "queue" ? queue() : chooseBundles()
+              }
+              onLongPress={swiping ? undefined : hold}
+              testID={`feed-row:${subject}:${index}:${paper.arxivId}`}
+              number={index}
+              title={paper.title}
+              byline={foldAuthors(paper.authors, expanded ? AUTHORS_WHEN_EXPANDED : undefined)}
+              onPress={() => swiping || router.navigate(routes.paper(paper.arxivId))}
+            >
+              {paper.comments !== null && (expanded || kind === "replacement") && (
+                <MathText
+                  variant="label"
+                  tone="muted"
+                  numberOfLines={expanded ? undefined : 3}
+                  source={paper.comments}
+                />
+              )}
+              <View style={styles.facts}>
+                <Dot tone={BADGES[kind].tone} size={7} />
+                <Text variant="smallFact" tone="muted" style={surfaces.fill}>
+                  <Text variant="smallFact">{BADGES[kind].label}</Text>{" "}
+                  {factLine(paper.categories.join(" "), elsewhere)}
+                </Text>
+                {marks?.map((mark) => (
+                  <Icon key={mark} {...MARKS[mark]} size={14} tone="muted" />
+                ))}
+              </View>
+            </PaperRow>
+            <IconButton
+              icon={expanded ? "chevron-up" : "chevron-down"}
+              label={expanded ? "Hide abstract" : "Show abstract"}
+              look="bare"
+              style={styles.toggle}
+              onPress={onToggle}
             />
-          )}
-          <View style={styles.facts}>
-            <Dot tone={BADGES[kind].tone} size={7} />
-            <Text variant="smallFact" tone="muted" style={surfaces.fill}>
-              <Text variant="smallFact">{BADGES[kind].label}</Text>{" "}
-              {factLine(paper.categories.join(" "), elsewhere)}
-            </Text>
-            {marks?.map((mark) => (
-              <Icon key={mark} {...MARKS[mark]} size={14} tone="muted" />
-            ))}
+          </>
+        )}
+      </SwipeRow>
+      {expanded && (
+        <View style={[surfaces.stack, styles.abstract]}>
+          <MathText selectable source={paper.abstract} />
+          <View style={surfaces.row}>
+            <SaveButtons arxivId={paper.arxivId} />
           </View>
-        </PaperRow>
-        <IconButton
-          icon={expanded ? "chevron-up" : "chevron-down"}
-          label={expanded ? "Hide abstract" : "Show abstract"}
-          look="bare"
-          style={styles.toggle}
-          onPress={onToggle}
-        />
-      </View>
-      {expanded && <MathText selectable source={paper.abstract} style={styles.abstract} />}
+        </View>
+      )}
     </>
   );
 }

@@ -56,7 +56,6 @@ export function FeedStatus({
     const failed = failures.map(({ subject }) => subject);
     return (
       <Banner
-        icon="alert-circle"
         tone="danger"
         text={`Refreshing ${failed.join(", ")} failed. ${messageOf(failures[0].error)}`}
         action={{ label: "Retry", run: () => refresh(failed) }}

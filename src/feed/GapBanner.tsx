@@ -40,7 +40,6 @@ export function GapBanner({ gap, pageUrl, onRetry, onOpenDay }: Props): ReactEle
       return (
         <View style={surfaces.stack}>
           <Banner
-            icon="alert-circle"
             tone="danger"
             text={`Download failed. ${gap.message}`}
             action={{ label: "Retry", run: onRetry }}

@@ -9,28 +9,24 @@ import { SearchField } from "../components/SearchField";
 import { surfaces } from "../components/surfaces";
 import { Text } from "../components/Text";
 import { TopBar } from "../components/TopBar";
-import { listFollowedSubjects, saveFollowedSubjects } from "../db/repositories/subjects";
+import { saveFollowedSubjects } from "../db/repositories/subjects";
 import { useAction } from "../hooks/useAction";
 import { useRuntime } from "../hooks/useRuntime";
 import { useSetting } from "../hooks/useSetting";
-import { useStored } from "../hooks/useStored";
 import { toggled } from "../model/lists";
 import { ONBOARDED } from "./feedSettings";
 import { SubjectList } from "./SubjectList";
 import { SubjectOrderSheet } from "./SubjectOrderSheet";
+import { useFollowedCodes } from "./useFollowedCodes";
 
 export function SubjectsScreen(): ReactElement {
   const { db, clock } = useRuntime();
-  const followed = useStored({
-    key: ["followed-subjects"],
-    tables: ["followed_subjects"],
-    read: listFollowedSubjects,
-  });
+  const followed = useFollowedCodes();
   const [, setOnboarded] = useSetting(ONBOARDED);
   const [query, setQuery] = useState("");
   const [ordering, setOrdering] = useState(false);
   const [edited, setEdited] = useState<string[] | null>(null);
-  const chosen = edited ?? followed?.map(({ code }) => code);
+  const chosen = edited ?? followed;
 
   const finish = useAction(async () => {
     if (edited) await saveFollowedSubjects(db, edited, clock.now());

@@ -1,5 +1,3 @@
-import { useEffect, useEffectEvent } from "react";
-
 import { useForeground } from "../hooks/useForeground";
 import { useOnline } from "../hooks/useOnline";
 import { useRuntime } from "../hooks/useRuntime";
@@ -21,7 +19,5 @@ export function useDueRefresh({ subjects, newestHeads }: FeedCalendar): void {
     void feedRefresh(runtime).refresh(subjects.filter(isDue));
   }
 
-  const onChange = useEffectEvent(refreshDue);
-  useEffect(() => onChange(), [subjects, online]);
-  useForeground(refreshDue);
+  useForeground(refreshDue, [online, ...subjects].join());
 }

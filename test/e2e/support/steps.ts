@@ -86,3 +86,18 @@ export function storedFiles(page, folder) {
     );
   }, folder);
 }
+
+export async function newBundle(page, name, project?) {
+  await button(page, "New bundle").click();
+  await page.getByRole("textbox", { name: "Name" }).fill(name);
+  if (project) await page.getByRole("textbox", { name: "Project" }).fill(project);
+  await button(page, "Create").click();
+  await expect(button(page, "Create")).toBeHidden();
+}
+
+export async function addAuthor(page, control, typed) {
+  await button(page, control).click();
+  await page.getByRole("textbox").fill(typed);
+  await page.getByTestId("author-choice").first().click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+}

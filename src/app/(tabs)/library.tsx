@@ -1,0 +1,2 @@
+export { LibraryScreen as default } from "../../library/LibraryScreen";
+export { RouteFailure as ErrorBoundary } from "../../shell/RouteFailure";

@@ -1,0 +1,2 @@
+export { SubscriptionScreen as default } from "../billing/SubscriptionScreen";
+export { RouteFailure as ErrorBoundary } from "../shell/RouteFailure";
