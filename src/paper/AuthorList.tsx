@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { WatchAuthorSheet } from "../citations/WatchAuthorSheet";
 import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
 import { size, space } from "../styles/tokens";
@@ -10,13 +11,8 @@ import { texToPlainText } from "../tex/texToRuns";
 const FIRST_SHOWN = 6;
 const MORE_SHOWN = 100;
 
-export function AuthorList({
-  authors,
-  onChoose,
-}: {
-  authors: string[];
-  onChoose?(name: string): void;
-}): ReactElement {
+export function AuthorList({ authors }: { authors: string[] }): ReactElement {
+  const [chosen, setChosen] = useState({ name: "", open: false });
   const [shown, setShown] = useState(FIRST_SHOWN);
   return (
     <View style={styles.names}>
@@ -24,7 +20,12 @@ export function AuthorList({
         .slice(0, shown)
         .map(texToPlainText)
         .map((name, place) => (
-          <Tappable key={place} onPress={() => onChoose?.(name)} style={styles.target}>
+          <Tappable
+            key={place}
+            testID="author-name"
+            onPress={() => setChosen({ name, open: true })}
+            style={styles.target}
+          >
             <Text tone="second" style={styles.name}>
               {name}
             </Text>
@@ -35,6 +36,7 @@ export function AuthorList({
           <Text variant="action">{`${authors.length - shown} more`}</Text>
         </Tappable>
       )}
+      <WatchAuthorSheet {...chosen} onClose={() => setChosen({ ...chosen, open: false })} />
     </View>
   );
 }

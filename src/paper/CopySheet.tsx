@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { type MenuItem, MenuSheet } from "../components/MenuSheet";
@@ -7,14 +8,24 @@ import { useRuntime } from "../hooks/useRuntime";
 import { abstractPageUrl, type PaperRef } from "../model/arxivId";
 import type { Paper } from "../model/paper";
 import { compilableTex } from "../tex/compilableTex";
-import { bibtexOf, referenceOf } from "./citing";
+import { bibliographyOf, learnInspireBibtex } from "./bibliography";
+import { referenceOf } from "./citing";
 
 type Props = { paper: Paper; wanted: PaperRef; open: boolean; onClose(): void };
 
 export function CopySheet({ paper, wanted, open, onClose }: Props): ReactElement {
-  const { sharing } = useRuntime();
+  const runtime = useRuntime();
+  const { db, sharing } = runtime;
   const copy = useCopy();
   const share = useAction(() => sharing.sendLink(abstractPageUrl(wanted)));
+  useQuery({
+    queryKey: ["inspire-bibtex", paper.arxivId],
+    queryFn: ({ signal }) => learnInspireBibtex(runtime, paper.arxivId, signal),
+  });
+  const copyBibtex = useAction(async () => {
+    const { bibtex, confirmation } = await bibliographyOf(db, [paper]);
+    await copy(bibtex, confirmation);
+  });
   const items: MenuItem[] = [
     {
       label: "Copy title",
@@ -32,7 +43,7 @@ export function CopySheet({ paper, wanted, open, onClose }: Props): ReactElement
       icon: "book-open",
       run: () => copy(referenceOf(paper), "Reference copied"),
     },
-    { label: "Copy BibTeX", icon: "code", run: () => copy(bibtexOf(paper), "BibTeX copied") },
+    { label: "Copy BibTeX", icon: "code", run: copyBibtex.run },
     { label: "Share link", icon: "share", run: share.run },
   ];
   return <MenuSheet open={open} title="Copy or share" items={items} onClose={onClose} />;

@@ -17,6 +17,7 @@ import { goBack } from "../hooks/goBack";
 import { useRetryNotice } from "../hooks/useRetryNotice";
 import { useRuntime } from "../hooks/useRuntime";
 import { useStored } from "../hooks/useStored";
+import { SaveButtons } from "../library/SaveButtons";
 import { type PaperRef, versionedId } from "../model/arxivId";
 import { formatDay } from "../model/day";
 import { formatListingNumber } from "../model/listing";
@@ -95,6 +96,7 @@ function PaperDetail({
   return (
     <Screen>
       <TopBar onBack={goBack}>
+        <SaveButtons arxivId={arxivId} />
         <IconButton icon="copy" label="Copy" onPress={() => setCopying(true)} />
       </TopBar>
       <ScreenScroll>

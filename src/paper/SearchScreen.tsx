@@ -124,12 +124,7 @@ function ArxivResults({ query }: { query: string }): ReactElement {
       <CardHeading>On arXiv</CardHeading>
       {isFetching && <Banner busy text={retryNotice ?? "Searching arXiv…"} />}
       {error && (
-        <Banner
-          icon="alert-circle"
-          tone="danger"
-          text={messageOf(error)}
-          action={{ label: "Retry", run: refetch }}
-        />
+        <Banner tone="danger" text={messageOf(error)} action={{ label: "Retry", run: refetch }} />
       )}
       {data?.length === 0 && <Banner icon="inbox" text="arXiv found nothing. Try fewer words." />}
       <Card>

@@ -1,0 +1,2 @@
+export { CitationsScreen as default } from "../../citations/CitationsScreen";
+export { RouteFailure as ErrorBoundary } from "../../shell/RouteFailure";
