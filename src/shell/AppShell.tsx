@@ -6,6 +6,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useUnistyles } from "react-native-unistyles";
 
+import { DailyBackup } from "../backup/DailyBackup";
+import { PurchaseSheet } from "../billing/PurchaseSheet";
+import { AddToBundleSheet } from "../library/AddToBundleSheet";
 import { PdfEngineHost } from "../reader/PdfEngineHost";
 import { LaunchGate } from "./LaunchGate";
 import { ToastHost } from "./ToastHost";
@@ -22,8 +25,11 @@ export function AppShell(): ReactElement {
         <KeyboardProvider>
           <LaunchGate>
             <PdfEngineHost />
+            <DailyBackup />
             <BottomSheetProvider>
               <Stack screenOptions={{ headerShown: false }} />
+              <AddToBundleSheet />
+              <PurchaseSheet />
             </BottomSheetProvider>
             <ToastHost />
           </LaunchGate>

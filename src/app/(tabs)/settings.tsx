@@ -1,0 +1,2 @@
+export { SettingsScreen as default } from "../../settings/SettingsScreen";
+export { RouteFailure as ErrorBoundary } from "../../shell/RouteFailure";

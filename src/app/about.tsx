@@ -1,0 +1,2 @@
+export { AboutScreen as default } from "../settings/AboutScreen";
+export { RouteFailure as ErrorBoundary } from "../shell/RouteFailure";
