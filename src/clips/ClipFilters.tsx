@@ -31,7 +31,7 @@ export function ClipFilters({ filter, total, onChange }: Props): ReactElement {
   }
 
   return (
-    <View style={[surfaces.column, { gap: space.xs }]}>
+    <View style={[surfaces.column, { gap: space.xs, paddingBottom: space.xs }]}>
       <SearchField
         label="Search notes and page text"
         value={filter.query}

@@ -1,9 +1,10 @@
 import { ModalBottomSheet } from "@swmansion/react-native-bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { createStore } from "zustand/vanilla";
 
 import { radius, size, space } from "../styles/tokens";
 import { IconButton } from "./IconButton";
@@ -15,6 +16,9 @@ const SHAPE = {
   borderTopRightRadius: radius.sheet,
   borderCurve: "continuous",
 } as const;
+
+/** How many sheets are open, so that a toast can keep clear of them. */
+export const openSheets = createStore(() => 0);
 
 type Props = {
   open: boolean;
@@ -30,6 +34,12 @@ type Props = {
 
 export function Sheet({ open, onClose, onClosed, ...content }: Props): ReactElement {
   const { theme } = useUnistyles();
+
+  useEffect(() => {
+    if (!open) return;
+    openSheets.setState((count) => count + 1);
+    return () => openSheets.setState((count) => count - 1);
+  }, [open]);
 
   function close(): void {
     Keyboard.dismiss();

@@ -19,7 +19,7 @@ export function formatBytes(bytes: number): string {
 /** The first few names, then how many are left out. */
 export function foldAuthors(
   authors: string[],
-  shown: number = 3,
+  shown: number = authors.length > 3 ? 2 : 3,
   total: number = authors.length,
 ): string {
   const names = authors.slice(0, shown).join(", ");

@@ -8,7 +8,7 @@ import { Text } from "../components/Text";
 import { size, space } from "../styles/tokens";
 import { texToPlainText } from "../tex/texToRuns";
 
-const FIRST_SHOWN = 6;
+const FIRST_SHOWN = 4;
 const MORE_SHOWN = 100;
 
 export function AuthorList({ authors }: { authors: string[] }): ReactElement {
@@ -42,13 +42,11 @@ export function AuthorList({ authors }: { authors: string[] }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  names: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg },
-  // The targets keep their full height and overlap a little, so that the names read as a paragraph.
+  names: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg, marginVertical: -space.sm },
   target: {
     minHeight: size.target,
     minWidth: size.target,
     maxWidth: "100%",
-    marginVertical: -6,
     justifyContent: "center",
   },
   name: { textDecorationLine: "underline", textDecorationColor: theme.colors.edge },

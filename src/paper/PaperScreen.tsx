@@ -131,7 +131,7 @@ function PaperDetail({
         <MathText selectable source={paper.abstract} />
         <PaperFacts paper={paper} />
       </ScreenScroll>
-      <BottomBar>
+      <BottomBar fades>
         <Button floating label="Read HTML" onPress={() => router.navigate(routes.html(wanted))} />
         <Button
           floating

@@ -27,7 +27,9 @@ import { routes } from "../model/routes";
 import { foldAuthors } from "../model/wording";
 import { searchApi } from "../remote/arxiv/api";
 
-const STORED_RESULTS = 20;
+/** Few at first, so that arXiv's results stay in reach below them. */
+const FIRST_SHOWN = 3;
+const MORE_SHOWN = 25;
 
 const openPaper = ({ arxivId, version }: PaperRef): void =>
   router.navigate(routes.paper(arxivId, version));
@@ -35,13 +37,14 @@ const openPaper = ({ arxivId, version }: PaperRef): void =>
 export function SearchScreen(): ReactElement {
   const [text, setText] = useState("");
   const [asked, setAsked] = useState<string | null>(null);
+  const [shown, setShown] = useState(FIRST_SHOWN);
   const query = text.trim();
   const named = findArxivIds(query);
   const searching = query !== "" && named.length === 0;
   const stored = useStored({
-    key: ["paper-search", query],
+    key: ["paper-search", query, shown],
     tables: ["papers"],
-    read: (sql) => searchStoredPapers(sql, query, STORED_RESULTS),
+    read: (sql) => searchStoredPapers(sql, query, shown + 1),
     keepPrevious: true,
   });
 
@@ -87,7 +90,7 @@ export function SearchScreen(): ReactElement {
               <Banner icon="inbox" text="No stored paper matches" />
             ) : (
               <Card>
-                {stored.map((paper) => (
+                {stored.slice(0, shown).map((paper) => (
                   <Result
                     key={paper.arxivId}
                     paper={paper}
@@ -96,10 +99,13 @@ export function SearchScreen(): ReactElement {
                 ))}
               </Card>
             )}
+            {stored.length > shown && (
+              <Button label="Show more" onPress={() => setShown(shown + MORE_SHOWN)} />
+            )}
             {asked === query ? (
               <ArxivResults query={query} />
             ) : (
-              <Button icon="globe" label="Search arXiv" onPress={submit} />
+              <Button kind="primary" icon="globe" label="Search arXiv" onPress={submit} />
             )}
           </>
         )}

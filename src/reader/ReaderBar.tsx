@@ -23,22 +23,20 @@ type Props = {
 };
 
 export function ReaderBar({ pdf, page, clipped, scale, onZoom, onOpen }: Props): ReactElement {
+  const counter = `${page} / ${pdf.pageCount} · v${pdf.version}`;
   return (
     <FloatingTop>
       <View style={[surfaces.row, styles.bar]}>
         <IconButton icon="x" label="Close reader" look="floating" onPress={goBack} />
         <Tappable
-          aria-label={`Page ${page} of ${pdf.pageCount}${clipped ? ", clipped" : ""}. Jump to a page`}
+          aria-label={`${counter}${clipped ? ", clipped" : ""}. Jump to a page`}
           onPress={() => onOpen("contents")}
           style={[surfaces.pill, surfaces.floating, surfaces.row, styles.counter]}
         >
           {clipped && <Icon name="paperclip" size={14} tone="text" />}
-          <Text
-            variant="fact"
-            tone="second"
-            maxFontSizeMultiplier={1.3}
-            style={styles.figures}
-          >{`${page} / ${pdf.pageCount} · v${pdf.version}`}</Text>
+          <Text variant="fact" tone="second" maxFontSizeMultiplier={1.3} style={styles.figures}>
+            {counter}
+          </Text>
         </Tappable>
         <ZoomButton scale={scale} onPress={onZoom} />
         <IconButton

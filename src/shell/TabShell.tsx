@@ -24,7 +24,7 @@ export function TabShell(): ReactElement {
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return (
-    <BottomBar>
+    <BottomBar fades>
       <View role="tablist" style={[surfaces.pill, surfaces.floating, styles.bar]}>
         {TABS.map(({ name, label, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
@@ -65,7 +65,9 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 const styles = StyleSheet.create({
   bar: { flex: 1, flexDirection: "row", padding: space.xs },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: size.target,
+    paddingHorizontal: space.xs,
     minHeight: size.button,
     alignItems: "center",
     justifyContent: "center",

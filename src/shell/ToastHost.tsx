@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 
+import { openSheets } from "../components/Sheet";
 import { Toast } from "../components/Toast";
 import { useRuntime } from "../hooks/useRuntime";
 import { size, space } from "../styles/tokens";
@@ -15,7 +16,8 @@ const READ_MS = 5000;
 export function ToastHost(): ReactElement {
   const { toasts } = useRuntime();
   const toast = useStore(toasts.current);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const overSheet = useStore(openSheets) > 0;
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
   useEffect(() => {
@@ -32,7 +34,13 @@ export function ToastHost(): ReactElement {
 
   const lift = Math.max(bottom, keyboardHeight, space.lg) + size.footClearance - space.xl;
   return (
-    <View role="status" style={styles.host(lift, toast?.action !== undefined)}>
+    <View
+      role="status"
+      style={styles.host(
+        overSheet ? { top: top + space.md } : { bottom: lift },
+        toast?.action !== undefined,
+      )}
+    >
       {toast && (
         <Toast key={toast.id} text={toast.text} actionLabel={toast.action?.label} onAction={act} />
       )}
@@ -41,9 +49,9 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  host: (bottom: number, tappable: boolean) => ({
+  host: (edge: { top: number } | { bottom: number }, tappable: boolean) => ({
     position: "absolute",
-    bottom,
+    ...edge,
     maxWidth: "90%",
     alignSelf: "center",
     pointerEvents: tappable ? "auto" : "none",

@@ -8,7 +8,7 @@ test("a double tap makes one clip, the same page again asks first, and Undo take
 }) => {
   await preview.open(pdfPath(UNREVISED_ID));
   await button(page, "Clip page").evaluate((control) => [control.click(), control.click()]);
-  await expect(page.getByRole("button", { name: /Page 1 of 10, clipped/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^1 \/ 10 · v1, clipped/ })).toBeVisible();
   expect(await storedFiles(page, "clips")).toHaveLength(2);
 
   await button(page, "Clip page").click();
