@@ -1,5 +1,6 @@
 // Sample data. Every sample name belongs to two authors, whose citations grow day by day.
-import { differenceInCalendarDays, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { parseISO } from "date-fns/parseISO";
 
 import { type Day, shiftDay } from "../../src/model/day";
 import { foldForSearch } from "../../src/model/searchText";

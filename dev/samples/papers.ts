@@ -1,5 +1,7 @@
 // Sample data. A paper's id encodes its day, subject and place, so any id can be answered without a catalogue.
-import { isValid, isWeekend, parseISO } from "date-fns";
+import { isValid } from "date-fns/isValid";
+import { isWeekend } from "date-fns/isWeekend";
+import { parseISO } from "date-fns/parseISO";
 
 import { type Day, shiftDay } from "../../src/model/day";
 import type { Paper } from "../../src/model/paper";

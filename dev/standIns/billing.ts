@@ -1,4 +1,4 @@
-import { addMonths } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 
 import type { Entitlement } from "../../src/model/entitlement";
 import type { Billing } from "../../src/services/billing";

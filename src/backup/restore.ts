@@ -10,7 +10,7 @@ import {
   writeRows,
 } from "../db/repositories/libraryTables";
 import { withStaging } from "../db/staging";
-import { breather } from "../model/breathe";
+import { breathe } from "../model/breathe";
 import { commitWithFiles } from "../runtime/commitWithFiles";
 import type { Runtime } from "../runtime/runtime";
 import { makeCopy, pruneCopies } from "./copies";
@@ -61,7 +61,6 @@ export async function restoreArchive(
     await commitWithFiles(runtime, {
       adds: images.map(({ newPath }) => newPath),
       async write() {
-        const breathe = breather();
         for (const [place, image] of images.entries()) {
           await runtime.files.write(image.newPath, await archive.read(image.path, image));
           onProgress?.((0.7 * (place + 1)) / images.length);

@@ -3,7 +3,7 @@ import { SCHEMA_VERSION } from "../db/migrate";
 import { findClipByImage } from "../db/repositories/clips";
 import { listImages, type StoredImage } from "../db/repositories/images";
 import { LIBRARY_TABLES, readInParts } from "../db/repositories/libraryTables";
-import { breather } from "../model/breathe";
+import { breathe } from "../model/breathe";
 import { Failure } from "../model/failure";
 import type { Runtime } from "../runtime/runtime";
 import { fingerprintOf } from "../storage/checksum";
@@ -72,7 +72,6 @@ export async function writeArchive(
     for (const { path: name, size, crc32 } of images) manifest.files.push({ name, size, crc32 });
     requireWithinLimits([...manifest.files, await addJson(zip, MANIFEST_NAME, manifest)]);
 
-    const breathe = breather();
     for (const [place, image] of images.entries()) {
       await zip.add(image.path, await readImage(runtime, image), image.crc32);
       onProgress?.((place + 1) / images.length);

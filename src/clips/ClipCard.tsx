@@ -47,18 +47,18 @@ export function ClipCard({ clip, width, rank, onPress }: Props): ReactElement {
           ]}
         >
           <PageImage uri={uri} recyclingKey={clip.id} label={`Page ${clip.pageNumber}`} />
+          {selecting && (
+            <View
+              style={[surfaces.pill, surfaces.floating, styles.rank, rank > 0 && surfaces.chosen]}
+            >
+              {rank > 0 && (
+                <Text variant="fact" tone="onAccent">
+                  {rank}
+                </Text>
+              )}
+            </View>
+          )}
         </View>
-        {selecting && (
-          <View
-            style={[surfaces.pill, surfaces.floating, styles.rank, rank > 0 && surfaces.chosen]}
-          >
-            {rank > 0 && (
-              <Text variant="fact" tone="onAccent">
-                {rank}
-              </Text>
-            )}
-          </View>
-        )}
       </View>
       {clip.note.trim() !== "" && (
         <MathText variant="action" numberOfLines={2} source={clip.note.trim()} />

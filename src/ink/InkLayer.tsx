@@ -39,6 +39,26 @@ export function FinishedStrokes({
   ));
 }
 
+const pathOf = (stroke: Stroke, page: Size): string => `M${strokeShape(stroke, page).join(" ")}`;
+
+/** The same picture in far fewer elements, for a capture: each run of one pen's strokes is a single path. */
+export function MergedStrokes({
+  strokes,
+  page,
+}: {
+  strokes: InkStroke[];
+  page: Size;
+}): ReactElement[] {
+  const runs: { first: InkStroke; path: string }[] = [];
+  for (const stroke of strokes) {
+    const last = runs.at(-1);
+    if (stroke.tool === "pen" && last?.first.colour === stroke.colour)
+      last.path += pathOf(stroke, page);
+    else runs.push({ first: stroke, path: pathOf(stroke, page) });
+  }
+  return runs.map(({ first, path }) => <InkPath key={first.seq} stroke={first} path={path} />);
+}
+
 export function StrokePath({
   stroke,
   page,
@@ -48,7 +68,18 @@ export function StrokePath({
   page: Size;
   testID?: string;
 }): ReactElement {
-  const path = `M${strokeShape(stroke, page).join(" ")}`;
+  return <InkPath testID={testID} stroke={stroke} path={pathOf(stroke, page)} />;
+}
+
+function InkPath({
+  stroke,
+  path,
+  testID,
+}: {
+  stroke: Stroke;
+  path: string;
+  testID?: string;
+}): ReactElement {
   if (stroke.tool === "pen") return <Path testID={testID} d={path} fill={stroke.colour} />;
   // One stroked path is painted once, so it does not darken where it crosses itself.
   return (

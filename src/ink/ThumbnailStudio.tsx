@@ -20,7 +20,7 @@ import { fitInside } from "../model/pageView";
 import { bytesOfDataUri } from "../reader/capturePage";
 import { commitWithFiles } from "../runtime/commitWithFiles";
 import { PAGE_WHITE } from "../styles/tokens";
-import { FinishedStrokes, InkLayer } from "./InkLayer";
+import { MergedStrokes, InkLayer } from "./InkLayer";
 
 const SITTING_LIMIT_MS = 10_000;
 
@@ -91,7 +91,7 @@ function Sitting({
       <View ref={subject} collapsable={false} style={{ ...size, backgroundColor: PAGE_WHITE }}>
         <PageImage uri={data.uri} label="" onDisplay={capture.run} />
         <InkLayer bounds={{ x: 0, y: 0, ...size }}>
-          <FinishedStrokes strokes={data.ink.strokes} page={page} />
+          <MergedStrokes strokes={data.ink.strokes} page={page} />
         </InkLayer>
       </View>
     </View>

@@ -1,5 +1,6 @@
-import { isWeekend, parseISO } from "date-fns";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { isWeekend } from "date-fns/isWeekend";
+import { parseISO } from "date-fns/parseISO";
 
 import { type Day, shiftDay, utcDay } from "./day";
 import type { ListingHead } from "./listing";

@@ -1,11 +1,10 @@
-const TURN_MS = 6;
+const TURN_MS = 8;
 
-/** For a long loop: awaiting the returned function gives the thread back whenever it has been held for a while. */
-export function breather(): () => Promise<void> {
-  let turnStart = performance.now();
-  return async () => {
-    if (performance.now() - turnStart < TURN_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
-    turnStart = performance.now();
-  };
+let turnStart = 0;
+
+/** Await it in a long loop: it gives the thread back whenever that has not happened for a while. */
+export async function breathe(): Promise<void> {
+  if (performance.now() - turnStart < TURN_MS) return;
+  await new Promise((resolve) => setTimeout(resolve));
+  turnStart = performance.now();
 }

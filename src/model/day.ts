@@ -1,4 +1,8 @@
-import { addDays, format, isValid, parse, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
+import { parseISO } from "date-fns/parseISO";
 
 /** A calendar date, `YYYY-MM-DD`, in no time zone. */
 export type Day = string;

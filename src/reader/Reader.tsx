@@ -27,6 +27,7 @@ export function Reader({ pdf, firstPage }: { pdf: CachedPdf; firstPage: number }
   const runtime = useRuntime();
   const frame = usePageFrame(BOTTOM_CONTROLS);
   const [page, setPage] = useState(firstPage);
+  const [shownPage, setShownPage] = useState<number | null>(null);
   const [controlsShown, setControlsShown] = useState(true);
   const [sheet, setSheet] = useState<"contents" | "find" | null>(null);
   const clips = useStored({
@@ -81,7 +82,8 @@ export function Reader({ pdf, firstPage }: { pdf: CachedPdf; firstPage: number }
                       page={index + 1}
                       frame={frame}
                       zoom={zoom}
-                      role={distance === 0 ? "current" : drawing.isPending ? "waiting" : "ahead"}
+                      role={distance === 0 ? "current" : shownPage === page ? "ahead" : "waiting"}
+                      onShown={setShownPage}
                     />
                   )}
                 </View>

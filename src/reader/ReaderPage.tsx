@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -29,8 +29,9 @@ type Props = {
   page: number;
   frame: Region;
   zoom: Zoom;
-  /** A neighbour is `waiting` until the current page has been drawn. */
+  /** A neighbour is `waiting` until the current page is on screen. */
   role: "current" | "ahead" | "waiting";
+  onShown(page: number): void;
 };
 
 export function ReaderPage({
@@ -39,6 +40,7 @@ export function ReaderPage({
   frame,
   zoom: { live, settled },
   role,
+  onShown,
 }: Props): ReactElement {
   const runtime = useRuntime();
   const [loaded, setLoaded] = useState(false);
@@ -53,6 +55,12 @@ export function ReaderPage({
     const { scale, x, y } = keepInFrame(stage, live.get());
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
+
+  useEffect(() => {
+    if (!current || !loaded) return;
+    const frameId = requestAnimationFrame(() => onShown(page));
+    return () => cancelAnimationFrame(frameId);
+  }, [current, loaded, page, onShown]);
 
   return (
     <View aria-hidden={!current} style={placedAt(frame)}>

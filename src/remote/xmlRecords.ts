@@ -15,21 +15,25 @@ export async function readXmlRecords(
   let text = "";
   let whole = false;
 
-  await parseMarkup(xml, "xml", {
-    onopentag(name, attributes) {
-      if (name === recordTag) records.push((current = new Map()));
-      text = attributes.term ?? "";
+  await parseMarkup(
+    xml,
+    { xmlMode: true },
+    {
+      onopentag(name, attributes) {
+        if (name === recordTag) records.push((current = new Map()));
+        text = attributes.term ?? "";
+      },
+      ontext(chunk) {
+        text += chunk;
+      },
+      onclosetag(name, implied) {
+        if (name === rootTag) whole = !implied;
+        else if (name === recordTag) current = head;
+        else if (current.has(name)) current.get(name)?.push(text);
+        else current.set(name, [text]);
+      },
     },
-    ontext(chunk) {
-      text += chunk;
-    },
-    onclosetag(name, implied) {
-      if (name === rootTag) whole = !implied;
-      else if (name === recordTag) current = head;
-      else if (current.has(name)) current.get(name)?.push(text);
-      else current.set(name, [text]);
-    },
-  });
+  );
   return whole ? { head, records } : null;
 }
 

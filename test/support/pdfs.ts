@@ -36,20 +36,25 @@ export async function readPdfPages(bytes) {
     return this.slice(0, length);
   };
   const { getDocument } = await import("pdfjs-dist/legacy/build/pdf.mjs");
-  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
+  const pdf = await getDocument({
+    data: new Uint8Array(bytes),
+    verbosity: 0,
+    standardFontDataUrl: "node_modules/pdfjs-dist/standard_fonts/",
+  }).promise;
   return Promise.all(
     Array.from({ length: pdf.numPages }, async (_, index) => {
       const page = await pdf.getPage(index + 1);
-      const viewport = page.getViewport({ scale: 2 });
+      const { width, height } = page.getViewport({ scale: 1 });
       const { items } = await page.getTextContent();
-      async function draw() {
+      async function draw(pixelWidth = 2 * width) {
+        const viewport = page.getViewport({ scale: pixelWidth / width });
         const canvas = createCanvas(Math.round(viewport.width), Math.round(viewport.height));
         await page.render({ canvas, viewport }).promise;
         return canvas;
       }
       return {
         text: items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join(""),
-        height: viewport.height / 2,
+        height,
         draw,
       };
     }),

@@ -18,5 +18,6 @@ export async function memorySqlite() {
         .map((row) => ({ ...row })),
     }),
     closeAsync: async () => {},
+    fileBytes: async () => (await engine).capi.sqlite3_js_db_export(db),
   };
 }

@@ -1,4 +1,5 @@
 import { parseArxivId } from "../../model/arxivId";
+import { breathe } from "../../model/breathe";
 import { type Day, findPrintedDay } from "../../model/day";
 import { Failure } from "../../model/failure";
 import type { EntryKind, FeedEntry } from "../../model/listing";
@@ -33,14 +34,18 @@ export async function parseListingPage(html: string): Promise<ListingPage> {
     : /Total of ([1-9]\d*) entr/.exec(frame)?.[1];
   if (!total) throw unreadableListing("it gives no total");
 
-  const entries = scanned.sections.flatMap(({ heading, rows }) => {
+  const entries: FeedEntry[] = [];
+  for (const { heading, rows } of scanned.sections) {
     const [, name = "", promised] = SECTION_HEADING.exec(collapseSpaces(heading)) ?? [];
     const kind = KIND_BY_HEADING[name];
-    if (!kind) return [];
+    if (!kind) continue;
     if (rows.length !== Number(promised))
       throw unreadableListing(`${rows.length} of ${promised} rows arrived`);
-    return rows.map((row) => entryFromRow(row, kind));
-  });
+    for (const row of rows) {
+      entries.push(entryFromRow(row, kind));
+      await breathe();
+    }
+  }
   return { day, total: Number(total), entries };
 }
 

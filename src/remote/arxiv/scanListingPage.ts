@@ -1,3 +1,5 @@
+import { decodeHTML } from "entities/decode";
+
 import { parseMarkup } from "../parseMarkup";
 
 type RowField = "head" | "title" | "comments" | "journalRef" | "subjects" | "abstract";
@@ -31,45 +33,51 @@ export async function scanListingPage(html: string): Promise<ScannedPage> {
 
   function closeLink({ authors, links }: ScannedRow): void {
     const label = text.slice(link.start);
-    if (field === "authors") authors.push(label);
+    if (field === "authors") authors.push(decodeHTML(label));
     else if (field === "head") links.push(link.href);
     // arXiv hides an address behind these words.
     else if (/^this \w+ URL$/.test(label)) text = text.slice(0, link.start) + link.href;
   }
 
-  await parseMarkup(html, "html", {
-    onopentag(name, attributes) {
-      if (name === "dt") {
-        row = { links: [], authors: [] };
-        field = "head";
-        text = "";
-      } else if (name === "h3") headingStart = page.frame.length;
-      else if (name === "a") link = { href: attributes.href ?? "", start: text.length };
-      else if (name === "span") inDescriptor = attributes.class === "descriptor";
-      else if (name === "br") text += PARAGRAPH_MARK;
-      else if (name === "div" || name === "p") {
-        field = FIELD_BY_CLASS.get(attributes.class?.split(" ")[0] ?? "");
-        text = "";
-      }
+  // Without entities to watch for the parser skips through text, and few fields have any to decode.
+  await parseMarkup(
+    html,
+    { decodeEntities: false },
+    {
+      onopentag(name, attributes) {
+        if (name === "dt") {
+          row = { links: [], authors: [] };
+          field = "head";
+          text = "";
+        } else if (name === "h3") headingStart = page.frame.length;
+        else if (name === "a") link = { href: attributes.href ?? "", start: text.length };
+        else if (name === "span") inDescriptor = attributes.class === "descriptor";
+        else if (name === "br") text += PARAGRAPH_MARK;
+        else if (name === "div" || name === "p") {
+          field = FIELD_BY_CLASS.get(attributes.class?.split(" ")[0] ?? "");
+          text = "";
+        }
+      },
+      ontext(chunk) {
+        if (!row) page.frame += chunk;
+        else if (field && !inDescriptor) text += chunk;
+      },
+      onclosetag(name, implied) {
+        if (name === "h3")
+          page.sections.push({ heading: page.frame.slice(headingStart), rows: [] });
+        if (!row) return;
+        if (name === "a") closeLink(row);
+        else if (name === "span") inDescriptor = false;
+        else if (name === "dd") {
+          // The parser closes what a cut-off page left open, and such a row is not whole.
+          if (!implied) page.sections.at(-1)?.rows.push(row);
+          row = null;
+        } else if (name === "dt" || name === "div" || name === "p") {
+          if (field && field !== "authors") row[field] = decodeHTML(text);
+          field = undefined;
+        }
+      },
     },
-    ontext(chunk) {
-      if (!row) page.frame += chunk;
-      else if (field && !inDescriptor) text += chunk;
-    },
-    onclosetag(name, implied) {
-      if (name === "h3") page.sections.push({ heading: page.frame.slice(headingStart), rows: [] });
-      if (!row) return;
-      if (name === "a") closeLink(row);
-      else if (name === "span") inDescriptor = false;
-      else if (name === "dd") {
-        // The parser closes what a cut-off page left open, and such a row is not whole.
-        if (!implied) page.sections.at(-1)?.rows.push(row);
-        row = null;
-      } else if (name === "dt" || name === "div" || name === "p") {
-        if (field && field !== "authors") row[field] = text;
-        field = undefined;
-      }
-    },
-  });
+  );
   return page;
 }
