@@ -1,4 +1,5 @@
 import "./src/prelude";
+import "./src/device/textDecoder";
 import Constants from "expo-constants";
 import { File } from "expo-file-system";
 import { openURL } from "expo-linking";

@@ -1,4 +1,5 @@
-const COMPILED_PACKAGES = "@swmansion|@shopify|htmlparser2|dom|entities";
+const COMPILED_PACKAGES =
+  "@swmansion|@shopify|@kayahr|htmlparser2|dom|entities|fontkit|unicode-|dfa|brotli";
 
 function projectFor(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);

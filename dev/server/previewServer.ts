@@ -17,9 +17,9 @@ import { backupShelf } from "./backupShelf";
 import { type Hosts, notFound, textReply } from "./hostReply";
 
 /** Read at every request, so a test may change them as it goes. */
-export type PreviewOptions = { app?: AppSource; hosts: Hosts; settings: PreviewSettings };
+type PreviewOptions = { app?: AppSource; hosts: Hosts; settings: PreviewSettings };
 
-export type PreviewServer = { origin: string; close(): void };
+type PreviewServer = { origin: string; close(): void };
 
 /** The offset that puts the clock at noon, UTC, on that day. */
 export function clockOffsetTo(today: Day): number {

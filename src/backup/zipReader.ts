@@ -16,7 +16,7 @@ const TAIL_BYTES = 98 + 0xffff;
 const PART_LIMIT_BYTES = 64e6;
 const [STORED, DEFLATED] = [0, 8];
 
-export type ZipEntry = Fingerprint & { name: string; read(): Promise<Uint8Array> };
+type ZipEntry = Fingerprint & { name: string; read(): Promise<Uint8Array> };
 type ReadView = (start: number, length: number) => Promise<DataView>;
 type Placement = Fingerprint & {
   name: string;

@@ -1,5 +1,5 @@
 import { ModalBottomSheet } from "@swmansion/react-native-bottom-sheet";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -32,7 +32,14 @@ type Props = {
   footer?: ReactNode;
 };
 
-export function Sheet({ open, onClose, onClosed, ...content }: Props): ReactElement {
+/** Most sheets are never opened, so each costs nothing until it is. */
+export function Sheet(props: Props): ReactElement | null {
+  const [wanted, setWanted] = useState(props.open);
+  if (props.open && !wanted) setWanted(true);
+  return wanted ? <MountedSheet {...props} /> : null;
+}
+
+function MountedSheet({ open, onClose, onClosed, ...content }: Props): ReactElement {
   const { theme } = useUnistyles();
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import * as fontkit from "fontkit";
 import { EXPORT_FONTS, type ExportFont, type Services } from "../services/services";
 
 /** A character as one of the PDF's fonts draws it. `width` is in ems. */
-export type Sort = { font: PDFFont; hex: string; width: number };
+type Sort = { font: PDFFont; hex: string; width: number };
 
 export type TypeCase = {
   /** Finds a font for each of the text's characters. */

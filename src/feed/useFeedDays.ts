@@ -14,7 +14,7 @@ import { type ListingGap, listingGap } from "./listingGap";
 
 type StoredDay = { day: Day; listings: (Listing & ListingHead)[] };
 
-export type FeedDays = {
+type FeedDays = {
   stored: StoredDay[];
   gapOf(subject: string, day: Day): ListingGap;
   retry(subject: string, day: Day): void;

@@ -21,7 +21,7 @@ const ERASER_RADIUS = 8;
 const LEAST_STEP = 0.5;
 
 export type Tool = InkTool | "eraser";
-export type DeskState = {
+type DeskState = {
   writing: boolean;
   fingerDraws: boolean;
   tool: Tool;

@@ -10,7 +10,7 @@ export type Intent =
   | { type: "finish" | "abandon" }
   | { type: "moveView"; from: Point; to: Point; ratio: number };
 
-export type PointerReader = {
+type PointerReader = {
   down(contact: Contact, finger: FingerRole): Intent[];
   move(contact: Contact, finger: FingerRole): Intent[];
   up(id: number): Intent[];

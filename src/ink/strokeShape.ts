@@ -4,7 +4,7 @@ import type { InkStroke } from "../model/ink";
 import type { Size } from "../model/pageView";
 
 export type Stroke = Omit<InkStroke, "seq">;
-export type Corner = [x: number, y: number];
+type Corner = [x: number, y: number];
 
 /** Shapes are measured in these parts of the page's width, fine enough for whole numbers. */
 export const UNITS_ACROSS = 10_000;

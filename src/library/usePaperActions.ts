@@ -2,7 +2,7 @@ import { useRuntime } from "../hooks/useRuntime";
 import { bundlePrompt } from "./bundlePrompt";
 import { setQueued } from "./readNext";
 
-export type PaperActions = { queue(): void; unqueue(): void; chooseBundles(): void };
+type PaperActions = { queue(): void; unqueue(): void; chooseBundles(): void };
 
 export function usePaperActions(arxivId: string): PaperActions {
   const runtime = useRuntime();

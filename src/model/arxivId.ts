@@ -14,7 +14,7 @@ export function versionedId({ arxivId, version }: PaperRef): string {
 
 /** Old ids hold a slash, which a file name cannot. */
 export function idAsFileName(paper: PaperRef): string {
-  return versionedId(paper).replace("/", "_");
+  return versionedId(paper).replace(/[^\w.-]/g, "_");
 }
 
 // Old ids may name a subject class, as in math.GT/0309136, which is no part of the id.

@@ -1,4 +1,4 @@
-// The one geometry of a page on screen. Gestures call it on the UI thread, so its functions are worklets.
+// The one geometry of a page on screen. What gestures call on the UI thread is marked as a worklet.
 
 export type Size = { width: number; height: number };
 export type Point = { x: number; y: number };
@@ -52,7 +52,6 @@ export function moveView(
 
 /** A double tap: twice the size around that spot, or back to the whole page. */
 export function toggleZoom(stage: Stage, view: PageView, at: Point): PageView {
-  "worklet";
   return view.scale > 1 ? WHOLE_PAGE : moveView(stage, view, at, at, 2);
 }
 

@@ -1,8 +1,8 @@
 import archives from "./archives.json";
 import { foldForSearch } from "./searchText";
 
-export type Subject = { code: string; name: string };
-export type Archive = Subject & { subjects: Subject[] };
+type Subject = { code: string; name: string };
+type Archive = Subject & { subjects: Subject[] };
 
 export const SUBJECTS: Subject[] = archives.flatMap((archive) => archive.subjects);
 

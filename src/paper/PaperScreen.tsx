@@ -24,6 +24,7 @@ import { formatListingNumber } from "../model/listing";
 import type { Paper } from "../model/paper";
 import { routes } from "../model/routes";
 import { factLine } from "../model/wording";
+import { ReaderHeadStart } from "../reader/ReaderHeadStart";
 import { AuthorList } from "./AuthorList";
 import { fetchPaper } from "./completePaper";
 import { CopySheet } from "./CopySheet";
@@ -140,6 +141,7 @@ function PaperDetail({
           onPress={() => router.navigate(routes.pdf(wanted))}
         />
       </BottomBar>
+      <ReaderHeadStart wanted={wanted} />
       <CopySheet paper={paper} wanted={wanted} open={copying} onClose={() => setCopying(false)} />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { fitInside, type Region, type Size } from "../model/pageView";
 import type { PdfAnswers } from "../services/pdfEngine";
 
 const WHOLE: Region = { x: 0, y: 0, width: 1, height: 1 };
-const SCREEN_QUALITY = 0.9;
+const SCREEN_QUALITY = 0.8;
 const CLIP_QUALITY = 0.75;
 const CLIP_SHORT_SIDE = 1600;
 /** Keeps a banner-shaped page within the canvas size that iOS allows. */

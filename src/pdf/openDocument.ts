@@ -33,7 +33,6 @@ function open(file: PdfFile, readRange: ReadRange): OpenDocument {
     file,
     task: getDocument({
       range,
-      rangeChunkSize: 256 * 1024,
       disableAutoFetch: true,
       disableStream: true,
       useSystemFonts: false,

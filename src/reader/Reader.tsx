@@ -14,18 +14,18 @@ import { useStored } from "../hooks/useStored";
 import { fitInside, stepZoom, viewAfterTurn } from "../model/pageView";
 import { ContentsSheet } from "./ContentsSheet";
 import { FindSheet } from "./FindSheet";
+import { READER_FOOT } from "./opening";
 import { pageDrawing } from "./pageDrawing";
 import { ReaderBar } from "./ReaderBar";
 import { ReaderPage } from "./ReaderPage";
 import { useZoom } from "./useZoom";
 
-const BOTTOM_CONTROLS = 76;
 const PAGES_BEHIND = 1;
 const PAGES_AHEAD = 2;
 
 export function Reader({ pdf, firstPage }: { pdf: CachedPdf; firstPage: number }): ReactElement {
   const runtime = useRuntime();
-  const frame = usePageFrame(BOTTOM_CONTROLS);
+  const frame = usePageFrame(READER_FOOT);
   const [page, setPage] = useState(firstPage);
   const [shownPage, setShownPage] = useState<number | null>(null);
   const [controlsShown, setControlsShown] = useState(true);

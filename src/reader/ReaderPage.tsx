@@ -18,6 +18,7 @@ import {
   WHOLE_PAGE,
 } from "../model/pageView";
 import type { PdfFile } from "../services/pdfEngine";
+import { motion } from "../styles/tokens";
 import { pageDrawing } from "./pageDrawing";
 import type { Zoom } from "./useZoom";
 
@@ -58,8 +59,9 @@ export function ReaderPage({
 
   useEffect(() => {
     if (!current || !loaded) return;
-    const frameId = requestAnimationFrame(() => onShown(page));
-    return () => cancelAnimationFrame(frameId);
+    // The pause lets the page finish arriving before its neighbours take the processor.
+    const timer = setTimeout(() => onShown(page), motion.fadeMs);
+    return () => clearTimeout(timer);
   }, [current, loaded, page, onShown]);
 
   return (

@@ -8,7 +8,6 @@ import { Notice } from "../components/Notice";
 import { ProgressBar } from "../components/ProgressBar";
 import { Screen } from "../components/Screen";
 import { TopBar } from "../components/TopBar";
-import { findLastPage } from "../db/repositories/cachedPdfs";
 import { goBack } from "../hooks/goBack";
 import { useRetryNotice } from "../hooks/useRetryNotice";
 import { useRuntime } from "../hooks/useRuntime";
@@ -19,6 +18,7 @@ import { routes } from "../model/routes";
 import { formatBytes } from "../model/wording";
 import type { Progress } from "../services/files";
 import { obtainPdf } from "./obtainPdf";
+import { cachedOpening, type Opening, openingOf } from "./opening";
 import { Reader } from "./Reader";
 
 const TITLE_BY_FAILURE: Record<string, string> = {
@@ -47,17 +47,17 @@ export function ReaderScreen({
         signal,
         onProgress: setProgress,
       });
-      return { pdf, lastPage: await findLastPage(runtime.db, pdf) };
+      return openingOf(runtime, pdf);
     },
+    initialData: () =>
+      runtime.queries.getQueryData<Opening | null>(cachedOpening(runtime, wanted).queryKey) ??
+      undefined,
     gcTime: 0,
   });
 
   if (data)
     return (
-      <Reader
-        pdf={data.pdf}
-        firstPage={Math.min(startPage ?? data.lastPage ?? 1, data.pdf.pageCount)}
-      />
+      <Reader pdf={data.pdf} firstPage={Math.min(startPage ?? data.lastPage, data.pdf.pageCount)} />
     );
   return (
     <Screen>

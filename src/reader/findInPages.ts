@@ -3,7 +3,7 @@ import { collapseSpaces } from "../model/wording";
 
 const CONTEXT = 50;
 
-export type PageMatch = {
+type PageMatch = {
   page: number;
   count: number;
   before: string;

@@ -7,7 +7,7 @@ import type { PdfAnswers, PdfFile } from "../services/pdfEngine";
 import { type AskOptions, pdfRenderer } from "./pdfRenderer";
 
 type Wanted = { file: PdfFile; page: number; frame: Size; scale?: number; region?: Region };
-export type PageDrawing = PdfAnswers["draw"] & { region?: Region };
+type PageDrawing = PdfAnswers["draw"] & { region?: Region };
 
 /** The query for a page's picture. It is dropped as soon as nothing shows it, which bounds the reader's memory. */
 export function pageDrawing(

@@ -1,6 +1,7 @@
 import { fromByteArray } from "base64-js";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { breathe } from "../model/breathe";
 import { cancelled, Failure } from "../model/failure";
 import { perRuntime } from "../runtime/perRuntime";
 import type {
@@ -103,6 +104,8 @@ export const pdfRenderer = perRuntime(({ files }): PdfRenderer => {
         if (running?.id !== id) return;
         release()?.settle(outcome);
         dispatch();
+        // An engine that shares this thread would otherwise start its next job before the answer is shown.
+        await breathe();
       },
       readRange: async (path, start, end) => fromByteArray(await files.read(path, { start, end })),
       // Android cannot reload a web view whose process is gone, so both systems get a new one.

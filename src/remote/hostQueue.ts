@@ -24,10 +24,7 @@ type Job = Turn & {
   reject(error: unknown): void;
 };
 
-export type HostQueue = <Sent extends Reply>(
-  send: () => Promise<Sent>,
-  turn: Turn,
-) => Promise<Sent>;
+type HostQueue = <Sent extends Reply>(send: () => Promise<Sent>, turn: Turn) => Promise<Sent>;
 
 /** Sends one request at a time to a host, at its pace, and waits out its refusals. */
 export function createHostQueue(policy: HostPolicy, clock: Clock, events: QueueEvents): HostQueue {

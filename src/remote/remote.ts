@@ -15,7 +15,7 @@ type TransferOptions = RequestOptions & {
   limitBytes: number;
   onProgress?(progress: Progress): void;
 };
-export type TextReply = { provider: Provider; status: number; body: string };
+type TextReply = { provider: Provider; status: number; body: string };
 
 /**
  * Every request to arXiv and INSPIRE. A reply comes back with any status that is not retried; otherwise the

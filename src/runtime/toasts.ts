@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { isFailure, messageOf } from "../model/failure";
 
-export type ToastAction = { label: string; run(): unknown };
-export type ToastMessage = { id: number; text: string; action?: ToastAction; isError: boolean };
+type ToastAction = { label: string; run(): unknown };
+type ToastMessage = { id: number; text: string; action?: ToastAction; isError: boolean };
 
 export type Toasts = {
   current: StoreApi<ToastMessage | null>;

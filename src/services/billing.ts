@@ -1,6 +1,6 @@
 import type { Entitlement } from "../model/entitlement";
 
-export type Offer = { id: string; title: string; price: string };
+type Offer = { id: string; title: string; price: string };
 
 /** The app stores' billing. A purchase that the user backs out of rejects with a "cancelled" Failure. */
 export type Billing = {

@@ -18,7 +18,7 @@ const light = {
   info: "#1D5BD8",
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type Tone = keyof Palette;
 
 const dark: Palette = {

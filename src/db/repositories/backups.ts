@@ -40,7 +40,7 @@ export function listOwnBackups(sql: Sql): Promise<{ id: string; digest: string }
   return sql.all("SELECT id, digest FROM backups ORDER BY rowid DESC");
 }
 
-export type PendingRecord = { backupId: string; record: Backup | null; refusal: string | null };
+type PendingRecord = { backupId: string; record: Backup | null; refusal: string | null };
 
 export async function listPendingRecords(sql: Sql, uid: string): Promise<PendingRecord[]> {
   const rows = await sql.all<Omit<PendingRecord, "record"> & { record: string | null }>(

@@ -2,7 +2,7 @@ import { decodePoints, encodePoints, type InkStroke } from "../../model/ink";
 import type { Sql } from "../database";
 import { markThumbnailStale } from "./thumbnails";
 
-export type StoredInk = {
+type StoredInk = {
   /** As last drawn, a draft included. */
   strokes: InkStroke[];
   hasDraft: boolean;

@@ -1,6 +1,6 @@
 import type { Sql } from "../database";
 
-export type ReadNextItem = {
+type ReadNextItem = {
   arxivId: string;
   position: number | null;
   addedAt: number;

@@ -11,7 +11,7 @@ import type { Sql } from "../database";
 /** No report looks further back for details, so older snapshots keep only their totals. */
 const DETAIL_KEPT_MS = 6 * millisecondsInWeek;
 
-export type AuthorPaper = InspirePaper & { role: "citing" | "own" };
+type AuthorPaper = InspirePaper & { role: "citing" | "own" };
 
 export async function findLatestSnapshot(
   sql: Sql,

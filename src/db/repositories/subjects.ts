@@ -1,6 +1,6 @@
 import type { Sql } from "../database";
 
-export type FollowedSubject = { code: string; followedAt: number };
+type FollowedSubject = { code: string; followedAt: number };
 
 /** In the user's order. */
 export function listFollowedSubjects(sql: Sql): Promise<FollowedSubject[]> {

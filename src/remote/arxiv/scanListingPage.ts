@@ -8,7 +8,7 @@ export type ScannedRow = Partial<Record<RowField, string>> & { links: string[]; 
 type ScannedSection = { heading: string; rows: ScannedRow[] };
 
 /** A listing's raw text: each h3 with the finished rows under it, and all the text around them. */
-export type ScannedPage = { frame: string; sections: ScannedSection[] };
+type ScannedPage = { frame: string; sections: ScannedSection[] };
 
 /** Stands for a `<br>` in scanned text, where line breaks are only white space. */
 export const PARAGRAPH_MARK = "\0";

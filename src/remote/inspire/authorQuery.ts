@@ -3,7 +3,7 @@ import { collapseSpaces } from "../../model/wording";
 
 export const BAI = /^[\p{L}'-]+(?:\.[\p{L}'-]+)*\.\d+$/u;
 
-export type AuthorQuery = { recid: string } | { q: string };
+type AuthorQuery = { recid: string } | { q: string };
 
 const byIdentifier = (value: string): AuthorQuery => ({ q: `ids.value:"${value}"` });
 

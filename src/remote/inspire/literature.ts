@@ -18,7 +18,7 @@ const RECIDS_A_QUERY = 50;
 const ROW_FIELDS =
   "titles.title,arxiv_eprints.value,first_author.full_name,author_count,collaborations.value";
 
-export type CountedPaper = InspirePaper & { citations: number; citeable: boolean };
+type CountedPaper = InspirePaper & { citations: number; citeable: boolean };
 
 const paperHit = z
   .object({
