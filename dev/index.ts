@@ -1,4 +1,5 @@
 import "../src/prelude";
+import "./standIns/coveredScreens.css";
 import { exportFontUri } from "../src/device/exportFonts";
 import { portableServices } from "../src/device/portableServices";
 import PdfEngine from "../src/pdf/PdfEngine";

@@ -170,8 +170,14 @@ export function sampleAbstract(dice: Dice): string {
   ].join(" ");
 }
 
+/** Five different sentences without TeX. */
 export function sampleParagraph(dice: Dice): string {
-  return Array.from({ length: 5 }, () => sampleSentence(dice)).join(" ");
+  const sentences = new Set<string>();
+  while (sentences.size < 5) {
+    const sentence = sampleSentence(dice);
+    if (!sentence.includes("$")) sentences.add(sentence);
+  }
+  return [...sentences].join(" ");
 }
 
 export const SAMPLE_NAMES = GIVEN_NAMES.flatMap((given) =>

@@ -39,7 +39,8 @@ export function BrowserPager({
   useEffect(() => {
     function onKey({ key, target }: KeyboardEvent): void {
       const typing = target instanceof Element && target.matches("input, textarea");
-      if (!typing && strip.current?.checkVisibility()) turn(STEP_BY_KEY[key] ?? 0);
+      if (!typing && strip.current?.checkVisibility({ visibilityProperty: true }))
+        turn(STEP_BY_KEY[key] ?? 0);
     }
     window.addEventListener("keydown", onKey);
     return () => window.removeEventListener("keydown", onKey);

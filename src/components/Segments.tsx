@@ -41,6 +41,8 @@ export function Segments<Value extends string>({
             <Text
               variant="action"
               tone={chosen ? "onAccent" : "text"}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
               style={styles.label}
             >

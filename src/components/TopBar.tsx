@@ -19,7 +19,8 @@ export function TopBar({ title, onBack, children }: Props): ReactElement {
           <Text
             role="heading"
             variant={onBack ? "title" : "display"}
-            numberOfLines={2}
+            numberOfLines={onBack ? 2 : 1}
+            adjustsFontSizeToFit={!onBack}
             maxFontSizeMultiplier={1.4}
           >
             {title}

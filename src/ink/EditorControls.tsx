@@ -38,7 +38,7 @@ export function EditorControls({ desk, session, scale, onZoom }: Props): ReactEl
   return (
     <>
       <FloatingTop>
-        <View style={surfaces.row}>
+        <View style={[surfaces.row, { gap: 5, flexWrap: "wrap" }]}>
           <IconButton
             icon="x"
             label="Close editor"

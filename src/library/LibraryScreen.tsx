@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { Chip, ChipRow } from "../components/Chip";
 import { Icon } from "../components/Icon";
+import { IconButton } from "../components/IconButton";
 import { Notice } from "../components/Notice";
 import { Screen, ScreenScroll } from "../components/Screen";
 import { Segments } from "../components/Segments";
@@ -51,7 +51,7 @@ export function LibraryScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title="Library">
-        <Button icon="plus" label="New bundle" onPress={() => setCreating(true)} />
+        <IconButton icon="plus" label="New bundle" onPress={() => setCreating(true)} />
       </TopBar>
       <View style={[surfaces.column, { paddingBottom: space.sm }]}>
         <Segments options={SECTIONS} value={section ?? SECTION.initial} onChange={setSection} />
@@ -61,7 +61,7 @@ export function LibraryScreen(): ReactElement {
         <Notice
           icon="folder"
           title="No bundles yet"
-          detail="A bundle keeps the papers of one topic together. Tap New bundle to start one."
+          detail="A bundle keeps the papers of one topic together. Tap + to start one."
         />
       )}
       {section === "bundles" && bundles?.length !== 0 && (

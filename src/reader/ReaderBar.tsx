@@ -34,7 +34,14 @@ export function ReaderBar({ pdf, page, clipped, scale, onZoom, onOpen }: Props):
           style={[surfaces.pill, surfaces.floating, surfaces.row, styles.counter]}
         >
           {clipped && <Icon name="paperclip" size={14} tone="text" />}
-          <Text variant="fact" tone="second" maxFontSizeMultiplier={1.3} style={styles.figures}>
+          <Text
+            variant="fact"
+            tone="second"
+            numberOfLines={2}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+            style={styles.figures}
+          >
             {counter}
           </Text>
         </Tappable>

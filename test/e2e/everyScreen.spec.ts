@@ -23,7 +23,8 @@ function smallControls() {
   ]
     .filter(
       (control) =>
-        control.checkVisibility() && Math.min(control.offsetWidth, control.offsetHeight) < 44,
+        control.checkVisibility({ visibilityProperty: true }) &&
+        Math.min(control.offsetWidth, control.offsetHeight) < 44,
     )
     .map((control) => control.ariaLabel ?? control.textContent);
 }

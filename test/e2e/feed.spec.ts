@@ -4,7 +4,16 @@ import { captureText, needsCaptures } from "../support/captures";
 import { entriesOf } from "../support/papers";
 import { TODAY } from "../support/services";
 import { expect, test } from "./support/fixtures";
-import { button, feedRow, follow, scrollTo, scrollUntil, text, toast } from "./support/steps";
+import {
+  button,
+  feedRow,
+  follow,
+  openTab,
+  scrollTo,
+  scrollUntil,
+  text,
+  toast,
+} from "./support/steps";
 
 const daySelector = (page) => page.getByRole("button", { name: /^Choose a day/ });
 const listing =
@@ -189,3 +198,21 @@ for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
     });
   });
 }
+
+test("opening a paper or another tab and coming back keeps the scroll position", async ({
+  page,
+  preview,
+}) => {
+  await follow(page, preview, "hep-th");
+  const row = feedRow(page, "hep-th", 16);
+  await scrollTo(page, row);
+  await row.hover();
+  const { y } = await row.boundingBox();
+  await row.click();
+  await button(page, "Read Next").click();
+  await button(page, "Back").click();
+  await expect(row.getByLabel("In Read Next")).toBeVisible();
+  for (const name of ["Clips", "Feed"]) await openTab(page, name);
+  await expect.poll(async () => Math.abs((await row.boundingBox()).y - y)).toBeLessThan(2);
+  expect((await rowIds(page)).length).toBeLessThan(20);
+});

@@ -9,7 +9,7 @@ import {
   pruneListings,
   saveListing,
 } from "../../src/db/repositories/listings";
-import { findPaper } from "../../src/db/repositories/papers";
+import { findPaper, saveCompletePapers } from "../../src/db/repositories/papers";
 import { saveFollowedSubjects } from "../../src/db/repositories/subjects";
 import { downloadNewListing, downloadPastListing } from "../../src/feed/downloadListings";
 import { dayItems } from "../../src/feed/feedItems";
@@ -91,6 +91,20 @@ test("catch-up replaces an empty or RSS day, and never a whole /new one", async 
     "new 3",
     "new 3",
   ]);
+});
+
+test("a paper submitted on 14 December and listed on 7 January as 3 stays there", async (t) => {
+  const { db } = (await following(t)).runtime;
+  const entries = manyEntries(3);
+  await saveListing(db, { subject: "hep-th", day: TODAY, source: "new", entries }, 0);
+  const submittedAt = Date.parse("2026-12-14");
+  await saveCompletePapers(
+    db,
+    [{ ...entries[2].paper, doi: null, submittedAt, updatedAt: submittedAt }],
+    0,
+  );
+  const [listing] = await listDayListings(db, TODAY);
+  assert.equal(listing.entries.find(({ paper }) => paper.submittedAt === submittedAt).index, 3);
 });
 
 test("pruning keeps a subject's newest day and every saved paper", async (t) => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { test } from "node:test";
 
+import { callFirebase } from "../../src/remote/firebase/call";
 import { guardTransfer } from "../../src/remote/guardTransfer";
 import { createHostQueue } from "../../src/remote/hostQueue";
 import { HOSTS } from "../../src/remote/hosts";
@@ -90,4 +91,11 @@ test("a reply of 32 MB is read, and one byte more is refused by name", async (t)
     runtime.remote.text(`https://arxiv.org/size/${bytes}`, { urgency: "tapped" });
   assert.equal((await read(32e6)).body.length, 32e6);
   await assert.rejects(read(32e6 + 1), { kind: "too-large", message: /32 MB/ });
+});
+
+test("a Firebase call that never answers ends after 15 s", async (t) => {
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+  const call = callFirebase(() => new Promise(() => {}));
+  t.mock.timers.tick(15_000);
+  await assert.rejects(call, { kind: "timeout" });
 });

@@ -13,7 +13,7 @@ function article(paper: SamplePaper): string {
   const dice = diceFor(paper.arxivId);
   const sections = SAMPLE_SECTIONS.map(
     (name, place) =>
-      `<h2 id="S${place + 1}">${name}</h2>${element("p", texToPlainText(sampleParagraph(dice)))}${EQUATION}`,
+      `<h2 id="S${place + 1}">${name}</h2>${element("p", sampleParagraph(dice))}${EQUATION}`,
   );
   return `<!DOCTYPE html><html lang="en"><head><meta name="viewport" content="width=device-width"><title>Sample paper</title>
     <style>body { font: 17px/1.5 serif; max-width: 40em; margin: auto; padding: 1em } h1 { font-size: 1.5em; line-height: 1.2 }</style></head>
