@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import { listLatestNumbers } from "../db/repositories/listings";
 import {
   findCompletedAt,
   findPaper,
@@ -42,11 +43,16 @@ export async function completePaper(
     await saveCompletePapers(db, [await fetchPaper(remote, latest, options)], clock.now());
   }
 
-  // Only the abstract page tells of a withdrawal, which is always a later version without HTML.
+  // A later version without HTML may be a withdrawal, or newer than the API knows. Only the abstract page tells.
   const paper = await findPaper(db, arxivId);
-  if (!paper || paper.version === 1 || paper.hasHtml || paper.withdrawn) return;
+  const replaced =
+    paper?.version !== 1 ||
+    (await listLatestNumbers(db, arxivId)).some(({ kind }) => kind === "replacement");
+  if (!paper || !replaced || paper.hasHtml || paper.withdrawn) return;
   const page = await fetchAbstractPage(remote, latest, { ...options, urgency: "awaited" }).catch(
     () => null,
   );
-  if (page?.withdrawn) await markWithdrawn(db, page);
+  if (page && (page.version ?? 0) > (paper.version ?? 0))
+    await saveCompletePapers(db, [page], clock.now());
+  else if (page?.withdrawn) await markWithdrawn(db, page);
 }

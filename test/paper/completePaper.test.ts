@@ -4,7 +4,9 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { sampleHosts } from "../../dev/server/sampleHosts";
+import { saveListing } from "../../src/db/repositories/listings";
 import { findPaper, saveListedPapers, searchStoredPapers } from "../../src/db/repositories/papers";
+import { saveFollowedSubjects } from "../../src/db/repositories/subjects";
 import { completePaper } from "../../src/paper/completePaper";
 import { linkTarget } from "../../src/paper/linkTarget";
 import { parseAbstractPage } from "../../src/remote/arxiv/abstractPage";
@@ -44,6 +46,23 @@ test("when the API refuses, the abstract page gives the paper and its withdrawal
 
   await saveListedPapers(runtime.db, [listedPaper(WITHDRAWN_ID, { version: 3 })], 0);
   assert.equal((await findPaper(runtime.db, WITHDRAWN_ID)).withdrawn, false);
+});
+
+test("a replacement that the API does not know yet is completed from its abstract page", async (t) => {
+  const { runtime, hosts } = await onlineRuntime(t);
+  const entries = [
+    {
+      index: 1,
+      kind: "replacement",
+      paper: listedPaper(REVISED_ID, { version: null, hasHtml: null }),
+    },
+  ];
+  await saveFollowedSubjects(runtime.db, ["hep-th"], 0);
+  await saveListing(runtime.db, { subject: "hep-th", day: TODAY, source: "new", entries }, 0);
+  hosts.answer("/api/query", (url) => sampleHosts(url, Date.parse("2027-01-05")));
+  await completePaper(runtime, REVISED_ID, TAPPED);
+  const { version, comments } = await findPaper(runtime.db, REVISED_ID);
+  assert.deepEqual([version, comments.slice(0, 3)], [2, "v2:"]);
 });
 
 test("an unknown id is named, and nothing is stored", async (t) => {

@@ -102,9 +102,9 @@ export async function listIdsBefore(sql: Sql, subject: string, day: Day): Promis
 export function listLatestNumbers(
   sql: Sql,
   arxivId: string,
-): Promise<(ListingNumber & { day: Day })[]> {
+): Promise<(ListingNumber & { day: Day; kind: EntryKind })[]> {
   return sql.all(
-    `SELECT subject, number AS "index", day FROM feed_entries JOIN followed_subjects ON code = subject
+    `SELECT subject, number AS "index", day, kind FROM feed_entries JOIN followed_subjects ON code = subject
      WHERE arxiv_id = ? AND day = (SELECT max(day) FROM feed_entries WHERE arxiv_id = ?) ORDER BY position`,
     [arxivId, arxivId],
   );
