@@ -61,7 +61,7 @@ export function ClipCard({ clip, width, rank, onPress }: Props): ReactElement {
         </View>
       </View>
       {clip.note.trim() !== "" && (
-        <MathText variant="action" numberOfLines={2} source={clip.note.trim()} />
+        <MathText variant="action" numberOfLines={2} isNote source={clip.note.trim()} />
       )}
       <MathText variant="label" tone="second" numberOfLines={1} source={clip.title} />
       <Text variant="smallFact" tone="muted">

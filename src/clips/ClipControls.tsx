@@ -89,6 +89,7 @@ export function ClipControls({ clip, inkFailure, desk }: Props): ReactElement {
               variant="action"
               tone={note ? "text" : "second"}
               numberOfLines={2}
+              isNote={note !== ""}
               source={note || (paper?.title ?? "")}
             />
             <Text
@@ -110,7 +111,7 @@ export function ClipControls({ clip, inkFailure, desk }: Props): ReactElement {
         </View>
       </BottomBar>
       <Sheet open={sheet === "details"} title={`Page ${clip.pageNumber}`} onClose={close}>
-        {note !== "" && <MathText selectable source={note} />}
+        {note !== "" && <MathText selectable isNote source={note} />}
         <Card>
           {paper && (
             <PaperRow title={paper.title} byline={foldAuthors(paper.authors)} onPress={openPaper} />

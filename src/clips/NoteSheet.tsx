@@ -80,7 +80,7 @@ export function NoteSheet({
       />
       {excess <= 0 && text.includes("$") && (
         <View style={[surfaces.card, styles.preview]}>
-          <MathText source={text} />
+          <MathText isNote source={text} />
         </View>
       )}
     </Sheet>

@@ -4,20 +4,18 @@ import { Text as NativeText, Platform, type TextStyle, View } from "react-native
 import type { Tone } from "../styles/themes";
 import { fonts, typeScale } from "../styles/tokens";
 import { plainText, type Run, type ScriptRun, type TextRun } from "../tex/runs";
-import { texToRuns } from "../tex/texToRuns";
+import { noteToRuns, texToRuns } from "../tex/texToRuns";
 import { Text, type TextProps, type TextVariant } from "./Text";
 
 const SCRIPT_SCALE = 0.72;
 
+type Props = Omit<TextProps, "children"> & { source: string; isNote?: boolean };
 type Face = { variant: TextVariant; tone?: Tone; fontSize: number };
 
 /** Text from a paper or a note, with its TeX drawn as maths. */
-export function MathText({
-  source,
-  ...props
-}: Omit<TextProps, "children"> & { source: string }): ReactElement {
+export function MathText({ source, isNote, ...props }: Props): ReactElement {
   const { variant = "body", tone } = props;
-  const runs = texToRuns(source);
+  const runs = isNote ? noteToRuns(source) : texToRuns(source);
   // A phone's screen reader skips views inside text, which is what scripts are.
   const spoken =
     Platform.OS !== "web" && runs.some((run) => "above" in run) ? plainText(runs) : undefined;

@@ -26,7 +26,7 @@ function paragraphsOf({ clip, paper }: ExportedClip): Paragraph[] {
     paper.withdrawn && "Withdrawn",
   );
   return [
-    { source: clip.note.trim(), size: 11, grey: 0 },
+    { source: clip.note.trim(), isNote: true, size: 11, grey: 0 },
     { source: paper.title, size: 10, grey: 0.2 },
     { source: foldAuthors(paper.authors, AUTHORS_SHOWN), size: 9, grey: 0.35 },
     { source: details, size: 9, grey: 0.35 },

@@ -1,7 +1,7 @@
 import type { PDFFont } from "@cantoo/pdf-lib";
 
 import { plainText, type Run } from "../tex/runs";
-import { texToRuns } from "../tex/texToRuns";
+import { noteToRuns, texToRuns } from "../tex/texToRuns";
 import type { TypeCase } from "./typeCase";
 
 const LINE_HEIGHT = 1.45;
@@ -9,7 +9,7 @@ const SCRIPT_SCALE = 0.72;
 /** Past this many, a note's line breaks are shown as ¶, or its page would be taller than PDF readers allow. */
 const LINE_BREAK_LIMIT = 200;
 
-export type Paragraph = { source: string; size: number; grey: number };
+export type Paragraph = { source: string; isNote?: boolean; size: number; grey: number };
 
 /** Glyphs of one font and size. `y` is the baseline, down from the block's top. */
 export type TextPiece = {
@@ -75,8 +75,8 @@ export async function setTextBlock(
     (sorts.get(character)?.width ?? 0) * size;
   let height = 0;
 
-  for (const { source, size, grey } of paragraphs) {
-    const runs = texToRuns(withPlainBreaks(source));
+  for (const { source, isNote, size, grey } of paragraphs) {
+    const runs = (isNote ? noteToRuns : texToRuns)(withPlainBreaks(source));
     await stock(plainText(runs).replaceAll("\n", ""));
     for (const line of breakLines(lettersOf(runs, size, 0), widthOf, measure)) {
       height += size * LINE_HEIGHT;

@@ -153,6 +153,21 @@ export function texToRuns(text: string): Run[] {
   return nestsTooDeep(source) ? [{ text: source, unparsed: true }] : proseToRuns(source, {});
 }
 
+/** A user's own words: only the maths in them is read as TeX, and the rest stays exactly as typed. */
+export function noteToRuns(note: string): Run[] {
+  const runs: Run[] = [];
+  let copied = 0;
+  for (const { index } of note.matchAll(/\\[^]|\$/g)) {
+    const span = index >= copied && mathsSpanAt(note, index);
+    if (!span) continue;
+    addText(runs, note.slice(copied, index));
+    addRuns(runs, texToRuns(note.slice(index, span.end)));
+    copied = span.end;
+  }
+  addText(runs, note.slice(copied));
+  return runs;
+}
+
 export function texToPlainText(text: string): string {
   return plainText(texToRuns(text));
 }

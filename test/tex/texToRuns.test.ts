@@ -5,8 +5,9 @@ import fc from "fast-check";
 import katex from "katex";
 
 import { compilableTex } from "../../src/tex/compilableTex";
+import { plainText } from "../../src/tex/runs";
 import { searchableText } from "../../src/tex/searchableText";
-import { texToPlainText, texToRuns } from "../../src/tex/texToRuns";
+import { noteToRuns, texToPlainText, texToRuns } from "../../src/tex/texToRuns";
 import { captureText, needsCaptures } from "../support/captures";
 import { holds, mutationsOf } from "../support/property";
 
@@ -100,6 +101,11 @@ test("prose without TeX is unchanged", () =>
       (text) => texToPlainText(text) === text,
     ),
   ));
+
+test("in a note only the maths is read as TeX", () => {
+  const typed = tex`the set {A} -- see C:\it~x, \$3 `;
+  assert.equal(plainText(noteToRuns(typed + tex`$\alpha^2$ $`)), `${typed}α² $`);
+});
 
 test("every spelling of an accent is found by its plain letters", () => {
   for (const name of [tex`M\"uller`, "Müller", "Mu\u0308ller", "MÜLLER"])
