@@ -35,6 +35,7 @@ function checkBundles(): void {
     "-p",
     "android",
     "--source-maps",
+    "--no-minify",
     ...bytecode,
     "--output-dir",
     join(scratch, "bundles"),

@@ -13,6 +13,7 @@ import { type ClipFilter, listClippedPapers } from "../db/repositories/clipCards
 import { useStored } from "../hooks/useStored";
 import { BundleRow } from "../library/BundleRow";
 import { useBundles } from "../library/useBundles";
+import { factLine } from "../model/wording";
 import { space } from "../styles/tokens";
 
 export const NO_FILTER: ClipFilter = { query: "", arxivId: null, bundleId: null };
@@ -24,6 +25,7 @@ export function ClipFilters({ filter, total, onChange }: Props): ReactElement {
   const [sheet, setSheet] = useState<"paper" | "bundle" | null>(null);
 
   const bundles = useBundles() ?? [];
+  const bundleName = bundles.find(({ id }) => id === filter.bundleId)?.name;
 
   function narrow(change: Partial<ClipFilter>): void {
     setSheet(null);
@@ -45,14 +47,14 @@ export function ClipFilters({ filter, total, onChange }: Props): ReactElement {
         />
         <Chip
           label={filter.arxivId ?? "Paper"}
-          aria-label="Filter by paper"
+          aria-label={factLine("Filter by paper", filter.arxivId)}
           opensMenu
           chosen={filter.arxivId !== null}
           onPress={() => setSheet("paper")}
         />
         <Chip
-          label={bundles.find(({ id }) => id === filter.bundleId)?.name ?? "Bundle"}
-          aria-label="Filter by bundle"
+          label={bundleName ?? "Bundle"}
+          aria-label={factLine("Filter by bundle", bundleName)}
           opensMenu
           chosen={filter.bundleId !== null}
           onPress={() => setSheet("bundle")}

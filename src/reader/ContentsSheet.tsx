@@ -86,7 +86,7 @@ function PageJump({
               key={clipped}
               icon="paperclip"
               label={`p. ${clipped}`}
-              aria-label={`Clipped page ${clipped}`}
+              aria-label={`Clipped p. ${clipped}`}
               onPress={() => onChoose(clipped)}
             />
           ))}
