@@ -46,6 +46,7 @@ export function SearchScreen(): ReactElement {
     tables: ["papers"],
     read: (sql) => searchStoredPapers(sql, query, shown + 1),
     keepPrevious: true,
+    enabled: searching,
   });
 
   function submit(): void {
