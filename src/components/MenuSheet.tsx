@@ -5,7 +5,13 @@ import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
 import { Sheet } from "./Sheet";
 
-export type MenuItem = { label: string; icon: IconName; destructive?: boolean; run(): unknown };
+export type MenuItem = {
+  label: string;
+  icon: IconName;
+  destructive?: boolean;
+  disabled?: boolean;
+  run(): unknown;
+};
 
 type Props = { open: boolean; title: string; items: (MenuItem | false)[]; onClose(): void };
 
@@ -28,6 +34,7 @@ export function MenuSheet({ open, title, items, onClose }: Props): ReactElement 
                 title={item.label}
                 icon={item.icon}
                 tone={item.destructive ? "danger" : undefined}
+                disabled={item.disabled}
                 onPress={() => choose(item)}
               />
             ),

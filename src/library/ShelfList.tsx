@@ -6,7 +6,13 @@ import Sortable from "react-native-sortables";
 import { type MenuItem, MenuSheet } from "../components/MenuSheet";
 import { FootSpace } from "../components/Screen";
 import { surfaces } from "../components/surfaces";
-import { listShelf, moveOnShelf, type Shelf, type ShelvedPaper } from "../db/repositories/shelves";
+import {
+  listShelf,
+  moveOnShelf,
+  type Shelf,
+  type ShelfMove,
+  type ShelvedPaper,
+} from "../db/repositories/shelves";
 import { useRuntime } from "../hooks/useRuntime";
 import { useStored } from "../hooks/useStored";
 import { space } from "../styles/tokens";
@@ -27,10 +33,7 @@ export function ShelfList({ shelf, header, empty, menuFor }: Props): ReactElemen
   const { db, toasts } = useRuntime();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
-  const [menu, setMenu] = useState<{ open: boolean; paper?: ShelvedPaper; place: number }>({
-    open: false,
-    place: 0,
-  });
+  const [menu, setMenu] = useState<{ open: boolean; paper?: ShelvedPaper }>({ open: false });
   const papers = useStored({
     key: ["shelf", shelf, limit],
     tables: [shelf.table, "papers", "cached_pdfs"],
@@ -39,14 +42,20 @@ export function ShelfList({ shelf, header, empty, menuFor }: Props): ReactElemen
   });
 
   if (!papers) return null;
-  const move = (arxivId: string, place: number): void =>
-    void moveOnShelf(db, shelf, arxivId, place).catch(toasts.showError);
-  const menuOf = (paper: ShelvedPaper, place: number): (MenuItem | false)[] => [
-    place > 0 && { label: "Move up", icon: "arrow-up", run: () => move(paper.arxivId, place - 1) },
-    place < papers.length - 1 && {
+  const move = (arxivId: string, where: ShelfMove): void =>
+    void moveOnShelf(db, shelf, arxivId, where).catch(toasts.showError);
+  const menuOf = (paper: ShelvedPaper): (MenuItem | false)[] => [
+    {
+      label: "Move up",
+      icon: "arrow-up",
+      disabled: paper.arxivId === papers[0]?.arxivId,
+      run: () => move(paper.arxivId, { by: -1 }),
+    },
+    {
       label: "Move down",
       icon: "arrow-down",
-      run: () => move(paper.arxivId, place + 1),
+      disabled: papers.length < limit && paper.arxivId === papers.at(-1)?.arxivId,
+      run: () => move(paper.arxivId, { by: 1 }),
     },
     ...menuFor(paper),
   ];
@@ -78,13 +87,13 @@ export function ShelfList({ shelf, header, empty, menuFor }: Props): ReactElemen
               itemExiting={null}
               scrollableRef={scroller}
               onDragEnd={({ data, toIndex }) =>
-                data[toIndex] && move(data[toIndex].arxivId, toIndex)
+                data[toIndex] && move(data[toIndex].arxivId, { to: toIndex })
               }
-              renderItem={({ item, index }) => (
+              renderItem={({ item }) => (
                 <ShelfRow
                   paper={item}
-                  onStep={(step) => move(item.arxivId, index + step)}
-                  onMenu={() => setMenu({ open: true, paper: item, place: index })}
+                  onStep={(by) => move(item.arxivId, { by })}
+                  onMenu={() => setMenu({ open: true, paper: item })}
                 />
               )}
             />
@@ -95,7 +104,7 @@ export function ShelfList({ shelf, header, empty, menuFor }: Props): ReactElemen
       <MenuSheet
         open={menu.open}
         title={texToPlainText(menu.paper?.title ?? "")}
-        items={menu.paper ? menuOf(menu.paper, menu.place) : []}
+        items={menu.paper ? menuOf(menu.paper) : []}
         onClose={() => setMenu({ ...menu, open: false })}
       />
     </>

@@ -84,6 +84,7 @@ test("swiping queues papers; Read Next reorders by touch and by menu, downloads,
     await expect(feedRow(page, "hep-th", number).getByLabel("In Read Next")).toBeVisible();
   }
   await readPdf(page, "hep-th", 4);
+  await preview.slowDatabase(100);
   await preview.open("/library");
   await expectOrder(page, [A, B, C]);
 

@@ -80,7 +80,7 @@ test("a paper is in a bundle once, also after a move, and each bundle has its ow
   for (const id of [A, B, C, A]) await addToBundle(db, first, id, 0);
   for (const id of [A, C]) await addToBundle(db, second, id, 0);
   await moveToBundle(db, A, first, second, 0);
-  await moveOnShelf(db, bundleShelf(first), C, 0);
+  await moveOnShelf(db, bundleShelf(first), C, { to: 0 });
   assert.deepEqual(
     [await idsOn(bundleShelf(first)), await idsOn(bundleShelf(second))],
     [
@@ -97,6 +97,27 @@ test("undoing a removal from Read Next puts the paper back in its place", async 
   assert.deepEqual(await idsOn(READ_NEXT), [A, C]);
   await runtime.toasts.current.getState().action.run();
   assert.deepEqual(await idsOn(READ_NEXT), [A, B, C]);
+});
+
+test("a step counts from where the paper is stored, also straight after a drag, and stops at either end", async () => {
+  const { runtime, db, idsOn } = await library();
+  for (const id of [A, B, C]) await setQueued(runtime, id, true);
+  await Promise.all([
+    moveOnShelf(db, READ_NEXT, A, { to: 2 }),
+    moveOnShelf(db, READ_NEXT, C, { by: -1 }),
+    moveOnShelf(db, READ_NEXT, C, { by: -1 }),
+    moveOnShelf(db, READ_NEXT, A, { by: 1 }),
+  ]);
+  assert.deepEqual(await idsOn(READ_NEXT), [C, B, A]);
+});
+
+test("a removal undone after a reordering still returns to its place", async () => {
+  const { runtime, db, idsOn } = await library();
+  for (const id of [A, B, C]) await setQueued(runtime, id, true);
+  await setQueued(runtime, A, false);
+  await moveOnShelf(db, READ_NEXT, C, { by: -1 });
+  await runtime.toasts.current.getState().action.run();
+  assert.deepEqual(await idsOn(READ_NEXT), [A, C, B]);
 });
 
 test("a bundled, queued and clipped paper keeps all three through a new version, and outlives its bundle", async () => {

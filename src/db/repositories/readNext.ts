@@ -19,12 +19,16 @@ export function putInReadNext(
   sql: Sql,
   { arxivId, position, addedAt, done }: ReadNextItem,
 ): Promise<void> {
-  return sql.run(
-    `INSERT INTO read_next (arxiv_id, added_at, done, position)
-     SELECT ?, ?, ?, coalesce(?, max(position) + 1, 0) FROM read_next WHERE true
-     ON CONFLICT DO UPDATE SET done = excluded.done`,
-    [arxivId, addedAt, done, position],
-  );
+  return sql.transaction(async (tx) => {
+    if (await findReadNextItem(tx, arxivId)) return setReadNextDone(tx, arxivId, done === 1);
+    // A reordering since the paper left may have given its position to another.
+    await tx.run("UPDATE read_next SET position = position + 1 WHERE position >= ?", [position]);
+    await tx.run(
+      `INSERT INTO read_next (arxiv_id, added_at, done, position)
+       SELECT ?, ?, ?, coalesce(?, max(position) + 1, 0) FROM read_next`,
+      [arxivId, addedAt, done, position],
+    );
+  });
 }
 
 export function removeFromReadNext(sql: Sql, arxivId: string): Promise<void> {

@@ -47,12 +47,14 @@ export async function listShelfPapers(sql: Sql, { table, scope, values }: Shelf)
   return rows.map(paperFromRow);
 }
 
-/** Moves a paper to a place on its shelf, counted from 0. */
+/** A place counted from 0, or a step from where the paper is stored, which a screen may not show yet. */
+export type ShelfMove = { to: number } | { by: number };
+
 export function moveOnShelf(
   sql: Sql,
   { table, scope, values }: Shelf,
   arxivId: string,
-  place: number,
+  move: ShelfMove,
 ): Promise<void> {
   return sql.transaction(async (tx) => {
     const rows = await tx.all<{ row: number; id: string }>(
@@ -61,6 +63,7 @@ export function moveOnShelf(
     );
     const from = rows.findIndex(({ id }) => id === arxivId);
     if (from < 0) return;
+    const place = "to" in move ? move.to : from + move.by;
     const order = JSON.stringify(moved(rows, from, place).map(({ row }) => row));
     await tx.run(
       `UPDATE ${table} SET position = wanted.key FROM json_each(?) AS wanted WHERE ${table}.rowid = wanted.value`,

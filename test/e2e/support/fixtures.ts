@@ -36,6 +36,14 @@ export const test = base.extend({
         open: (path = "/") => page.goto(server.origin + path),
         /** Moves the hosts' clock now, and the app's at its next load. */
         setToday: (day) => void (settings.clockOffsetMs = clockOffsetTo(day)),
+        /** From the next load, each SQL statement takes this much longer, so that taps overtake reads. */
+        slowDatabase: (delayMs) =>
+          page.addInitScript((delay) => {
+            const post = Worker.prototype.postMessage;
+            Worker.prototype.postMessage = function (...message) {
+              setTimeout(() => post.apply(this, message), delay);
+            };
+          }, delayMs),
         /** Airplane mode. Unlike the browser's own, it lets the app be restarted meanwhile. */
         async setOffline(offline) {
           if (offline) await page.route(`**${HOSTS_PATH}/**`, (route) => route.abort());
