@@ -14,7 +14,7 @@ import type { BundleFields } from "../model/bundle";
 import { BundleForm } from "./BundleForm";
 import { bundlePrompt } from "./bundlePrompt";
 import { BundleRow } from "./BundleRow";
-import { createBundle } from "./createBundle";
+import { createBundle, refusedBundle } from "./createBundle";
 import { useBundles } from "./useBundles";
 
 export function AddToBundleSheet(): ReactElement {
@@ -37,6 +37,7 @@ function BundleChoices({
 }): ReactElement {
   const runtime = useRuntime();
   const { db, clock } = runtime;
+  const refused = useStore(refusedBundle(runtime));
   const bundles = useBundles();
   const [creating, setCreating] = useState(false);
   const holders =
@@ -56,7 +57,8 @@ function BundleChoices({
     else onRefused();
   }
 
-  if (creating) return <BundleForm submitLabel="Create" onSubmit={create} />;
+  if (creating)
+    return <BundleForm initial={refused ?? {}} submitLabel="Create" onSubmit={create} />;
   return (
     <>
       {bundles?.length === 0 && (

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Card } from "../components/Card";
 import { Chip, ChipRow } from "../components/Chip";
@@ -20,7 +21,7 @@ import type { Setting } from "../storage/setting";
 import { space } from "../styles/tokens";
 import { BundleForm } from "./BundleForm";
 import { BundleRow } from "./BundleRow";
-import { createBundle } from "./createBundle";
+import { createBundle, refusedBundle } from "./createBundle";
 import { ReadNextList } from "./ReadNextList";
 import { projectsOf, useBundles } from "./useBundles";
 
@@ -37,6 +38,7 @@ export function LibraryScreen(): ReactElement {
   const [section, setSection] = useSetting(SECTION);
   const [creating, setCreating] = useState(false);
   const [wantedProject, setProject] = useState<string | null>(null);
+  const refused = useStore(refusedBundle(runtime));
   const bundles = useBundles();
   const projects = projectsOf(bundles);
   const project = projects.find((name) => name === wantedProject) ?? null;
@@ -94,7 +96,7 @@ export function LibraryScreen(): ReactElement {
         </ScreenScroll>
       )}
       <Sheet open={creating} title="New bundle" onClose={() => setCreating(false)}>
-        <BundleForm initial={{ project }} submitLabel="Create" onSubmit={create} />
+        <BundleForm initial={refused ?? { project }} submitLabel="Create" onSubmit={create} />
       </Sheet>
     </Screen>
   );

@@ -55,7 +55,9 @@ test("acceptance 2: a fourth bundle opens the purchase sheet; bought, it is made
   await expect(bundles).toHaveCount(3);
 
   await purchaseSheet.getByRole("button", { name: /Monthly/ }).click();
-  await newBundle(page, "Four");
+  await button(page, "New bundle").click();
+  await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("Four");
+  await button(page, "Create").click();
   await expect(bundles).toHaveCount(4);
 
   preview.setToday("2027-02-08");
