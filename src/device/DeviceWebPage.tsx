@@ -10,7 +10,10 @@ export function DeviceWebPage({ title, html, url, mayNavigate }: WebPageProps): 
       source={{ html, baseUrl: url }}
       originWhitelist={["*"]}
       setSupportMultipleWindows={false}
-      onShouldStartLoadWithRequest={(request) => mayNavigate(request.url)}
+      // Android leaves isTopFrame out.
+      onShouldStartLoadWithRequest={(request) =>
+        mayNavigate(request.url, request.isTopFrame === false)
+      }
     />
   );
 }

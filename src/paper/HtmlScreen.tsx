@@ -26,9 +26,10 @@ export function HtmlScreen({ wanted }: { wanted: PaperRef }): ReactElement {
     queryFn: ({ signal }) => fetchHtmlPaper(remote, wanted, { urgency: "tapped", signal }),
   });
 
-  function mayNavigate(url: string): boolean {
-    if (linkTarget(url) === "browser") openLink(url);
-    return linkTarget(url) === "reader";
+  function mayNavigate(url: string, embedded?: boolean): boolean {
+    const target = linkTarget(url, embedded);
+    if (target === "browser") openLink(url);
+    return target === "reader";
   }
 
   function body(): ReactElement {

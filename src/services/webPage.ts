@@ -3,6 +3,6 @@ export type WebPageProps = {
   html: string;
   /** The public address that the page came from. */
   url: string;
-  /** Asked before a link is followed; false leaves the page where it is. */
-  mayNavigate(url: string): boolean;
+  /** Asked before a link is followed; false leaves the page where it is. iOS also asks for embedded frames. */
+  mayNavigate(url: string, embedded?: boolean): boolean;
 };

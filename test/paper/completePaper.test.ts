@@ -97,7 +97,11 @@ test("the HTML reader stays on arXiv", () => {
     "javascript:void 0",
     "file:///a",
   ];
-  assert.deepEqual(links.map(linkTarget), ["reader", "browser", "browser", "nowhere", "nowhere"]);
+  assert.deepEqual(
+    links.map((link) => linkTarget(link)),
+    ["reader", "browser", "browser", "nowhere", "nowhere"],
+  );
+  assert.equal(linkTarget("https://example.org/embedded-video", true), "nowhere");
 });
 
 test("a damaged API reply gives whole papers or a named refusal", async () => {
