@@ -16,6 +16,7 @@ import { goBack } from "../hooks/goBack";
 import { useAction } from "../hooks/useAction";
 import { useRuntime } from "../hooks/useRuntime";
 import { formatInstant } from "../model/day";
+import { countOf } from "../model/wording";
 import { backupWork } from "./backupWork";
 import { describeContents, type Manifest } from "./manifest";
 import { RestoreChoices } from "./RestoreChoices";
@@ -24,12 +25,14 @@ import { useRestoring } from "./useRestoring";
 
 function describeOffer(manifest: Manifest): string {
   const origin = `This backup was made on ${manifest.deviceName}, ${formatInstant(manifest.createdAt)}.`;
-  return `${origin} It holds ${describeContents(manifest)}.\n\nYour present library is kept as a safety copy.`;
+  const lost = manifest.lostImages.length;
+  const lacking = lost > 0 ? ` It lacks ${countOf(lost, "image")} that the device had lost.` : "";
+  return `${origin} It holds ${describeContents(manifest)}.${lacking}\n\nYour present library is kept as a safety copy.`;
 }
 
 export function BackupsScreen(): ReactElement {
   const work = backupWork(useRuntime());
-  const { activity, failure } = useStore(work.state);
+  const { activity, failure, omission } = useStore(work.state);
   const { copies, last, where } = useBackupSummary();
   const { offer, problem, choose, answer, ...restoring } = useRestoring();
   const [listing, setListing] = useState(false);
@@ -68,6 +71,7 @@ export function BackupsScreen(): ReactElement {
             action={{ label: "Retry", run: backUp.run }}
           />
         )}
+        {omission !== null && failure === null && !busy && <Banner tone="danger" text={omission} />}
         {problem !== null && (
           <Card>
             <ListRow

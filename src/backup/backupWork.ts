@@ -1,9 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
 import { sendPendingRecords } from "../account/pendingRecords";
+import { findClipByImage } from "../db/repositories/clips";
 import { formatInstant } from "../model/day";
 import { messageOf } from "../model/failure";
 import { takingTurns } from "../model/turns";
+import { countOf } from "../model/wording";
 import { perRuntime } from "../runtime/perRuntime";
 import { TEMPORARY_FOLDER } from "../services/files";
 import { backUp, isBackupDue } from "./copies";
@@ -11,12 +13,17 @@ import type { Archive } from "./openArchive";
 import { restoreArchive } from "./restore";
 import type { OnProgress } from "./writeArchive";
 
-type WorkState = { activity: { label: string; percent: number } | null; failure: string | null };
+type WorkState = {
+  activity: { label: string; percent: number } | null;
+  failure: string | null;
+  /** What the last backup had to leave out. */
+  omission: string | null;
+};
 
 /** Backups and restores, one at a time, with their progress and failure for any screen to show. */
 export const backupWork = perRuntime((runtime) => {
-  const { files, backupStore, sharing, toasts, clock } = runtime;
-  const state = createStore<WorkState>(() => ({ activity: null, failure: null }));
+  const { db, files, backupStore, sharing, toasts, clock } = runtime;
+  const state = createStore<WorkState>(() => ({ activity: null, failure: null, omission: null }));
   const inTurn = takingTurns();
 
   function perform<Result>(
@@ -32,13 +39,22 @@ export const backupWork = perRuntime((runtime) => {
     return work(show).finally(() => state.setState({ activity: null }));
   }
 
+  async function describeOmission(lostImages: string[]): Promise<string | null> {
+    const clip = lostImages[0] && (await findClipByImage(db, lostImages[0]));
+    return clip
+      ? `Backed up without ${countOf(lostImages.length, "image")} that this device has lost. See the clip of ${clip.arxivId}, page ${clip.pageNumber}.`
+      : null;
+  }
+
   async function tryBackUp(): Promise<string | null> {
     try {
-      const id = await perform("Backing up", (onProgress) => backUp(runtime, onProgress));
-      state.setState({ failure: null });
-      if (!id) toasts.show("There is nothing to back up yet");
+      const copy = await perform("Backing up", (onProgress) => backUp(runtime, onProgress));
+      const omission = await describeOmission(copy?.lostImages ?? []);
+      state.setState({ failure: null, omission });
+      if (omission) toasts.showError(omission);
+      if (!copy) toasts.show("There is nothing to back up yet");
       void sendPendingRecords(runtime);
-      return id;
+      return copy?.id ?? null;
     } catch (error) {
       state.setState({ failure: messageOf(error) });
       toasts.showError("Backup failed", { label: "Retry", run: backUpNow });
@@ -47,7 +63,7 @@ export const backupWork = perRuntime((runtime) => {
   }
 
   async function backUpNow(): Promise<void> {
-    if (await inTurn(tryBackUp)) toasts.show("Backed up");
+    if ((await inTurn(tryBackUp)) && !state.getState().omission) toasts.show("Backed up");
   }
 
   /** The copy is made afresh, so that it holds the library as it is now. */

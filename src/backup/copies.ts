@@ -15,6 +15,8 @@ const COPY_ID = /^(backup|safety)-(\d+)-\w+$/;
 type CopyKind = keyof typeof KEPT;
 export type Copy = { id: string; kind: CopyKind; createdAt: number; sizeBytes: number };
 
+type NewCopy = { id: string; lostImages: string[] };
+
 /** The store's copies, the last made first. That is by date only for those from an earlier install, as clocks can be wrong. */
 export async function listCopies({ backupStore, db }: Runtime): Promise<Copy[]> {
   const own = (await listOwnBackups(db)).map(({ id }) => id);
@@ -28,12 +30,12 @@ export async function listCopies({ backupStore, db }: Runtime): Promise<Copy[]> 
   );
 }
 
-/** Puts a copy of the library in the store and returns its id. An empty library gets none. */
+/** Puts a copy of the library in the store. An empty library gets none. */
 export async function makeCopy(
   runtime: Runtime,
   kind: CopyKind,
   onProgress?: OnProgress,
-): Promise<string | null> {
+): Promise<NewCopy | null> {
   const { db, files, backupStore, clock } = runtime;
   if (!(await holdsAnything(db, ["made", "chosen"]))) return null;
   const createdAt = clock.now();
@@ -58,7 +60,7 @@ export async function makeCopy(
       contentDigest(manifest),
       kind === "backup" ? await accountSession(runtime).currentUid() : null,
     );
-    return id;
+    return { id, lostImages: manifest.lostImages };
   } finally {
     await files.remove(path);
   }
@@ -86,10 +88,10 @@ export async function pruneCopies(runtime: Runtime, kind: CopyKind): Promise<voi
   }
 }
 
-export async function backUp(runtime: Runtime, onProgress?: OnProgress): Promise<string | null> {
-  const id = await makeCopy(runtime, "backup", onProgress);
+export async function backUp(runtime: Runtime, onProgress?: OnProgress): Promise<NewCopy | null> {
+  const copy = await makeCopy(runtime, "backup", onProgress);
   await pruneCopies(runtime, "backup");
-  return id;
+  return copy;
 }
 
 /** Subjects alone, as on a new install, are not worth a place among the seven. */

@@ -17,6 +17,8 @@ const manifest = identity.extend({
   /** Rows, by table. */
   counts: z.record(z.string(), z.int()),
   files: z.array(z.object({ name: z.string(), size: z.int(), crc32: z.int() })),
+  /** Rows of the images table whose files the device no longer had. */
+  lostImages: z.array(z.string()),
 });
 
 export type Manifest = z.infer<typeof manifest>;

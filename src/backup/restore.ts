@@ -58,11 +58,13 @@ export async function restoreArchive(
       images.map(({ path, newPath }) => [path, newPath]),
     );
 
+    const lost = new Set(archive.manifest.lostImages);
     await commitWithFiles(runtime, {
       adds: images.map(({ newPath }) => newPath),
       async write() {
         for (const [place, image] of images.entries()) {
-          await runtime.files.write(image.newPath, await archive.read(image.path, image));
+          if (!lost.has(image.path))
+            await runtime.files.write(image.newPath, await archive.read(image.path, image));
           onProgress?.((0.7 * (place + 1)) / images.length);
           await breathe();
         }

@@ -1,12 +1,11 @@
 import type { Sql } from "../db/database";
 import { SCHEMA_VERSION } from "../db/migrate";
-import { findClipByImage } from "../db/repositories/clips";
-import { listImages, type StoredImage } from "../db/repositories/images";
+import { listImages } from "../db/repositories/images";
 import { LIBRARY_TABLES, readInParts } from "../db/repositories/libraryTables";
 import { breathe } from "../model/breathe";
-import { Failure } from "../model/failure";
 import type { Runtime } from "../runtime/runtime";
 import { fingerprintOf } from "../storage/checksum";
+import { imageReader } from "./imageReader";
 import { type Manifest, MANIFEST_NAME, requireWithinLimits } from "./manifest";
 import { type ZipWriter, zipWriter } from "./zipWriter";
 
@@ -37,17 +36,6 @@ async function addTables(sql: Sql, zip: ZipWriter, { counts, files }: Manifest):
   }
 }
 
-async function readImage({ db, files }: Runtime, { path, size }: StoredImage): Promise<Uint8Array> {
-  const bytes = await files.read(path).catch(() => null);
-  if (bytes?.length === size) return bytes;
-  const clip = await findClipByImage(db, path);
-  if (!clip) throw new Failure("changed", "The library changed while it was being copied.");
-  throw new Failure(
-    "damaged",
-    `The clip of ${clip.arxivId}, page ${clip.pageNumber}, has lost its image. Delete it and clip the page again.`,
-  );
-}
-
 /** Writes the whole library to a zip at `path`. */
 export async function writeArchive(
   runtime: Runtime,
@@ -62,6 +50,7 @@ export async function writeArchive(
     deviceName: runtime.deviceName,
     counts: {},
     files: [],
+    lostImages: [],
   };
   const file = await runtime.files.openWriter(path);
   try {
@@ -69,14 +58,20 @@ export async function writeArchive(
     const images = await runtime.db.transaction((sql) =>
       addTables(sql, zip, manifest).then(() => listImages(sql)),
     );
-    for (const { path: name, size, crc32 } of images) manifest.files.push({ name, size, crc32 });
-    requireWithinLimits([...manifest.files, await addJson(zip, MANIFEST_NAME, manifest)]);
+    requireWithinLimits([...manifest.files, ...images]);
 
+    const readImage = imageReader(runtime);
     for (const [place, image] of images.entries()) {
-      await zip.add(image.path, await readImage(runtime, image), image.crc32);
+      const { path: name, size, crc32 } = image;
+      const bytes = await readImage(image);
+      if (bytes) {
+        await zip.add(name, bytes, crc32);
+        manifest.files.push({ name, size, crc32 });
+      } else manifest.lostImages.push(name);
       onProgress?.((place + 1) / images.length);
       await breathe();
     }
+    requireWithinLimits([...manifest.files, await addJson(zip, MANIFEST_NAME, manifest)]);
     await zip.finish();
     return manifest;
   } finally {

@@ -26,6 +26,7 @@ import { foldAuthors } from "../model/wording";
 import { useLatestPaper } from "../paper/useLatestPaper";
 import { space } from "../styles/tokens";
 import { DeleteClipsSheet } from "./DeleteClipsSheet";
+import { LostImageBanner } from "./LostImageBanner";
 import { NoteSheet } from "./NoteSheet";
 import { VersionBanner } from "./VersionBanner";
 
@@ -36,6 +37,7 @@ export function ClipControls({ clip, inkFailure, desk }: Props): ReactElement {
   const { paper } = useLatestPaper(clip.arxivId);
   const [sheet, setSheet] = useState<"note" | "details" | "export" | "delete" | null>(null);
   const close = (): void => setSheet(null);
+  const openPage = (): void => router.push(routes.pdf(clip, clip.pageNumber));
   const note = clip.note.trim();
 
   function openPaper(): void {
@@ -54,7 +56,7 @@ export function ClipControls({ clip, inkFailure, desk }: Props): ReactElement {
             icon="book-open"
             label="Open paper at page"
             look="floating"
-            onPress={() => router.push(routes.pdf(clip, clip.pageNumber))}
+            onPress={openPage}
           />
           <IconButton
             icon="share"
@@ -69,6 +71,7 @@ export function ClipControls({ clip, inkFailure, desk }: Props): ReactElement {
             onPress={() => setSheet("delete")}
           />
         </View>
+        <LostImageBanner path={clip.pageImagePath} onOpenPage={openPage} />
         {inkFailure && <Banner tone="danger" text={inkFailure.message} />}
         {clip.overlongNote !== null && (
           <Banner

@@ -17,6 +17,8 @@ async function readClip({ db, files }: Runtime, id: string): Promise<ExportedCli
   const clip = await findClip(db, id);
   const paper = clip && (await findPaper(db, clip.arxivId));
   if (!clip || !paper) throw new Failure("missing", "It is no longer in your library.");
+  if (!(await files.size(clip.pageImagePath)))
+    throw new Failure("missing", "This device has lost its image.");
   return {
     clip,
     paper,

@@ -101,7 +101,7 @@ export async function libraryOf({ db, files }) {
 }
 
 export async function zipOf(runtime) {
-  return runtime.files.read(await runtime.backupStore.get(await backUp(runtime)));
+  return runtime.files.read(await runtime.backupStore.get((await backUp(runtime)).id));
 }
 
 export async function restoreZip(runtime, bytes) {

@@ -8,10 +8,13 @@ import {
   button,
   clipWithNote,
   downloadFrom,
+  follow,
   newBundle,
   openClip,
   openTab,
   paperPath,
+  readPdf,
+  storedFiles,
   text,
   toast,
 } from "./support/steps";
@@ -139,4 +142,33 @@ test("a sign-in error shows in the Account row; Google signs in; and an account 
     await button(page, name).click();
   await signIn(page, login, "Sign in");
   await expect(page.getByRole("alert")).toContainText("password is wrong");
+});
+
+test("a clip says when its image is lost; a backup names it, or mends it from an earlier copy", async ({
+  page,
+  preview,
+}) => {
+  const loseImages = () =>
+    page.evaluate(async () => {
+      const files = await (await navigator.storage.getDirectory()).getDirectoryHandle("files");
+      await files.removeEntry("clips", { recursive: true });
+    });
+  async function backUpNow(outcome) {
+    await preview.open("/backups");
+    await button(page, "Back up now").click();
+    await expect(toast(page)).toContainText(outcome);
+  }
+  await follow(page, preview, "hep-th");
+  await readPdf(page, "hep-th", 1);
+  await clipWithNote(page, "copied");
+  await backUpNow(/Backed up$/);
+  await preview.open("/");
+  await readPdf(page, "hep-th", 2);
+  await clipWithNote(page, "never copied");
+  await loseImages();
+
+  await openClip(page, preview);
+  await expect(text(page, "has lost the page's image")).toBeVisible();
+  await backUpNow("Backed up without 2 images");
+  expect(await storedFiles(page, "clips")).toHaveLength(2);
 });

@@ -82,7 +82,7 @@ test("a record that cannot be sent stays pending for its own user, and a pruned 
   const { runtime, session, parts, login, uid, recordIds } = await signedIn(t);
   await addClip(runtime);
   connectFunctionsEmulator(parts.functions, "127.0.0.1", await freePort());
-  const first = await backUp(runtime);
+  const { id: first } = await backUp(runtime);
   await sendPendingRecords(runtime);
   connectFunctionsEmulator(parts.functions, "127.0.0.1", emulatorPorts().functions);
 
@@ -97,7 +97,7 @@ test("a record that cannot be sent stays pending for its own user, and a pruned 
   await sendPendingRecords(runtime);
   assert.deepEqual(await recordIds(), [first]);
 
-  const second = await backUp(runtime);
+  const { id: second } = await backUp(runtime);
   await sendPendingRecords(runtime);
   assert.deepEqual([await recordIds(), await listPendingRecords(runtime.db, uid)], [[second], []]);
 });
