@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { Banner } from "../components/Banner";
@@ -14,7 +14,11 @@ import { TextField } from "../components/TextField";
 import type { CachedPdf } from "../db/repositories/cachedPdfs";
 import { useRuntime } from "../hooks/useRuntime";
 import { space } from "../styles/tokens";
+import { DrawnAhead } from "./DrawnAhead";
 import { pdfRenderer } from "./pdfRenderer";
+
+/** A drawing cannot be stopped, so a number's first digits should not start one. */
+const TYPING_PAUSE_MS = 250;
 
 type ContentsProps = {
   pdf: CachedPdf;
@@ -36,23 +40,27 @@ export function ContentsSheet({
   );
 }
 
-function PageJump({
-  pdf: { pageCount },
-  page,
-  clippedPages,
-  onChoose,
-}: ContentsProps): ReactElement {
+function PageJump({ pdf, page, clippedPages, onChoose }: ContentsProps): ReactElement {
+  const { pageCount } = pdf;
   const [typed, setTyped] = useState("");
   const [refused, setRefused] = useState(false);
+  const [likely, setLikely] = useState<number | null>(null);
+  const number = Number(typed);
+  const wanted = Number.isInteger(number) && number >= 1 && number <= pageCount ? number : null;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setLikely(wanted), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
 
   function go(): void {
-    const wanted = Number(typed);
-    if (Number.isInteger(wanted) && wanted >= 1 && wanted <= pageCount) onChoose(wanted);
+    if (wanted) onChoose(wanted);
     else setRefused(true);
   }
 
   return (
     <>
+      {likely !== null && <DrawnAhead file={pdf} page={likely} />}
       <TextField
         label="Page number"
         placeholder={`1 to ${pageCount}`}
