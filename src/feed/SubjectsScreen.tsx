@@ -14,6 +14,7 @@ import { useAction } from "../hooks/useAction";
 import { useRuntime } from "../hooks/useRuntime";
 import { useSetting } from "../hooks/useSetting";
 import { toggled } from "../model/lists";
+import { routes } from "../model/routes";
 import { ONBOARDED } from "./feedSettings";
 import { SubjectList } from "./SubjectList";
 import { SubjectOrderSheet } from "./SubjectOrderSheet";
@@ -22,7 +23,7 @@ import { useFollowedCodes } from "./useFollowedCodes";
 export function SubjectsScreen(): ReactElement {
   const { db, clock } = useRuntime();
   const followed = useFollowedCodes();
-  const [, setOnboarded] = useSetting(ONBOARDED);
+  const [onboarded, setOnboarded] = useSetting(ONBOARDED);
   const [query, setQuery] = useState("");
   const [ordering, setOrdering] = useState(false);
   const [edited, setEdited] = useState<string[] | null>(null);
@@ -33,6 +34,12 @@ export function SubjectsScreen(): ReactElement {
     setOnboarded(true);
     router.dismissTo("/");
   });
+
+  function restore(): void {
+    // The backup's subjects then show here, and Done keeps them.
+    setEdited(null);
+    router.push(routes.backups);
+  }
 
   if (!chosen) return <Screen />;
   const toggle = (code: string): void => setEdited(toggled(chosen, code));
@@ -46,8 +53,18 @@ export function SubjectsScreen(): ReactElement {
         <ChipRow>
           {chosen.length === 0 && (
             <Text variant="label" tone="second">
-              Choose the listings that you read.
+              {onboarded === false
+                ? "Choose what you read, or"
+                : "Choose the listings that you read."}
             </Text>
+          )}
+          {chosen.length === 0 && onboarded === false && (
+            <Chip
+              label="Restore"
+              aria-label="Restore a backup"
+              icon="rotate-ccw"
+              onPress={restore}
+            />
           )}
           {chosen.length > 1 && (
             <Chip label="Reorder" icon="menu" onPress={() => setOrdering(true)} />

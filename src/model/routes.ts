@@ -11,4 +11,5 @@ export const routes = {
     `/pdf/${segment(paper)}${page ? `?page=${page}` : ""}`,
   clip: (clipId: string): string => `/clip/${encodeURIComponent(clipId)}`,
   bundle: (bundleId: string): string => `/bundle/${encodeURIComponent(bundleId)}`,
+  backups: "/backups",
 };

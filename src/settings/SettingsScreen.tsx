@@ -12,6 +12,7 @@ import { Screen, ScreenScroll } from "../components/Screen";
 import { TopBar } from "../components/TopBar";
 import { useFollowedCodes } from "../feed/useFollowedCodes";
 import { useRuntime } from "../hooks/useRuntime";
+import { routes } from "../model/routes";
 import { factLine } from "../model/wording";
 import { StorageCard } from "./StorageCard";
 
@@ -33,7 +34,7 @@ export function SettingsScreen(): ReactElement {
             detailTone={problem ? "danger" : undefined}
           />
           <LinkRow
-            to="/backups"
+            to={routes.backups}
             icon="archive"
             title="Backups"
             detail={backups.failed ? "Backup failed" : factLine(backups.last, backups.where)}

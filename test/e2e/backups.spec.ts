@@ -8,6 +8,7 @@ import {
   button,
   clipWithNote,
   downloadFrom,
+  feedRow,
   follow,
   newBundle,
   openClip,
@@ -100,6 +101,26 @@ for (const [how, backupsOnDevice] of Object.entries({
     );
   });
 }
+
+test("on a new phone, the first screen leads to a restore, and Done keeps the restored subjects", async ({
+  page,
+  preview,
+}) => {
+  await follow(page, preview, "gr-qc");
+  await expect(feedRow(page, "gr-qc", 1)).toBeVisible();
+  await preview.open("/backups");
+  const zip = await downloadFrom(page, button(page, "Save copy to Files"));
+  await deleteTheApp(page, preview);
+
+  await preview.open("/");
+  await page.getByTestId("subject:hep-th").click();
+  for (const name of ["Unfollow hep-th", "Restore a backup"]) await button(page, name).click();
+  await pickFile(page, button(page, "Import from file"), zip);
+  await button(page, "Restore this backup").click();
+  await expect(toast(page)).toContainText("Library restored");
+  for (const name of ["Back", "Done"]) await button(page, name).click();
+  await expect(feedRow(page, "gr-qc", 1)).toBeVisible();
+});
 
 test("acceptance 11: a file with a higher schema version is refused and the library is unchanged", async ({
   page,

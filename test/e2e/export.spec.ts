@@ -64,7 +64,6 @@ test("acceptance 6: two clips make a 2-page PDF with ink, notes and details, whi
   for (const note of ["key eq.", "反常"])
     await page.getByTestId("clip-card").filter({ hasText: note }).click();
   await button(page, "Share as PDF").click();
-  for (const name of ["Send", "Print"]) await expect(button(page, name)).toBeVisible();
   const pages = await readPdfPages(await downloadFrom(page, button(page, "Save to Files")));
 
   expect(pages).toHaveLength(2);
@@ -80,4 +79,21 @@ test("acceptance 6: two clips make a 2-page PDF with ink, notes and details, whi
   }
   await button(page, "Close").click();
   await expect.poll(() => storedFiles(page, "tmp")).toEqual([]);
+});
+
+test("from Clip view, Send and Print each get the clip's PDF", async ({ page, preview }) => {
+  await preview.open(pdfPath(oldStyleId("hep-th")));
+  await clipWithNote(page, "key eq.");
+  await openClip(page, preview);
+  await button(page, "Share as PDF").click();
+  const sent = await downloadFrom(page, button(page, "Send"));
+
+  await page.evaluate(() => {
+    window.open = (url) => void (window.printed = fetch(url).then((reply) => reply.blob()));
+  });
+  await button(page, "Print").click();
+  await expect
+    .poll(() => page.evaluate(async () => (await window.printed)?.size))
+    .toBe(sent.length);
+  expect(await readPdfPages(sent)).toMatchObject([{ text: expect.stringContaining("key eq.") }]);
 });

@@ -70,6 +70,28 @@ test("the real listing of 29 July 2026 shows all 76 rows, however old it is", as
   );
 });
 
+test("the three real listings of 9 August 2024 show each of 110 papers under its printed number", async ({
+  page,
+  preview,
+}) => {
+  test.skip(Boolean(needsCaptures.skip), "CAPTURES_DIR is not set");
+  const subjects = ["hep-th", "gr-qc", "hep-ph"];
+  const firstRows = new Map();
+  for (const subject of subjects) {
+    const saved = (ending) => captureText(`arxiv/list-new/${subject}_2024-08-09.${ending}`);
+    preview.hosts.answer(`/list/${subject}/`, () => new Response(saved("html")));
+    for (const { index, arxivId } of JSON.parse(saved("expected.json")).entries)
+      if (!firstRows.has(arxivId))
+        firstRows.set(arxivId, `feed-row:${subject}:${index}:${arxivId}`);
+  }
+  preview.setToday("2024-08-09");
+  await follow(page, preview, ...subjects);
+  await expect.poll(() => preview.hosts.requests.length).toBe(3);
+  await expect(text(page, "Checking arXiv")).toBeHidden();
+  expect(firstRows.size).toBe(110);
+  await expectRowsOnScrolling(page, [...firstRows.values()]);
+});
+
 test("with no subjects the feed asks for some", async ({ page, preview }) => {
   await follow(page, preview);
   await expect(text(page, "Pick subjects to fill your feed")).toBeVisible();

@@ -25,6 +25,17 @@ test("acceptance 3: Copy BibTeX puts an entry with the arXiv ID on the clipboard
   expect(await clipboard(page)).toMatch(/^@\w+\{/);
 });
 
+test("sharing a paper hands over its arXiv link", async ({ page, preview }) => {
+  let shared;
+  page.on("dialog", (dialog) => {
+    shared = dialog.defaultValue();
+    return dialog.dismiss();
+  });
+  await preview.open(paperPath(REVISED_ID));
+  for (const name of ["Copy", "Share link"]) await button(page, name).click();
+  await expect.poll(() => shared).toBe(`https://arxiv.org/abs/${REVISED_ID}`);
+});
+
 test("acceptance 10: a paper without HTML offers its PDF, but a failed request says no such thing", async ({
   page,
   preview,
