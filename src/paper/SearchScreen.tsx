@@ -60,7 +60,7 @@ export function SearchScreen(): ReactElement {
       <View style={surfaces.column}>
         <SearchField
           autoFocus
-          label="Search by title, author, ID or link"
+          label="Search title, author or ID"
           value={text}
           onChangeText={setText}
           onSubmitEditing={submit}

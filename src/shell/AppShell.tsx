@@ -11,6 +11,7 @@ import { PurchaseSheet } from "../billing/PurchaseSheet";
 import { AddToBundleSheet } from "../library/AddToBundleSheet";
 import { PdfEngineHost } from "../reader/PdfEngineHost";
 import { LaunchGate } from "./LaunchGate";
+import { MeasuredFrame } from "./MeasuredFrame";
 import { ToastHost } from "./ToastHost";
 
 export function AppShell(): ReactElement {
@@ -27,7 +28,9 @@ export function AppShell(): ReactElement {
             <PdfEngineHost />
             <DailyBackup />
             <BottomSheetProvider>
-              <Stack screenOptions={{ headerShown: false }} />
+              <MeasuredFrame>
+                <Stack screenOptions={{ headerShown: false }} />
+              </MeasuredFrame>
               <AddToBundleSheet />
               <PurchaseSheet />
             </BottomSheetProvider>

@@ -54,8 +54,11 @@ test("acceptance 6: two clips make a 2-page PDF with ink, notes and details, whi
     await page.touchscreen.tap(x, y);
     await button(page, "Done").click();
     await expect(button(page, "Write")).toBeVisible();
-    await page.setViewportSize({ width: 1100, height: 820 });
     await expect.poll(async () => dotOffset(await screen())).toBeLessThan(1);
+    // The page is now nearly twice as large, and so is the pixel that was tapped.
+    await page.setViewportSize({ width: 1100, height: 820 });
+    await expect(page.getByTestId("ink-surface")).not.toHaveCSS("width", "390px");
+    await expect.poll(async () => dotOffset(await screen())).toBeLessThan(2);
     await page.setViewportSize({ width: 390, height: 844 });
   }
 

@@ -3,7 +3,17 @@ import { REVISED_ID, UNREVISED_ID } from "../support/papers";
 import { canvasOfImage, findPixels, pdfOfPages, pdfReply } from "../support/pdfs";
 import { expect, test } from "./support/fixtures";
 import { handsOn } from "./support/hands";
-import { button, paperPath, pdfPath, storedFiles, text, toast, turnPages } from "./support/steps";
+import {
+  button,
+  clipWithNote,
+  openClip,
+  paperPath,
+  pdfPath,
+  storedFiles,
+  text,
+  toast,
+  turnPages,
+} from "./support/steps";
 
 const counter = (page) => page.getByRole("button", { name: /Jump to a page/ });
 const widthOf = async (page, number) =>
@@ -91,6 +101,23 @@ test("zoom survives a page turn, and small print is redrawn sharp", async ({ pag
     ],
   );
   await expect.poll(() => widthOf(page, 2)).toBeGreaterThan(3 * 390);
+});
+
+test("after the screen turns, the page, the Clips grid and a clip fit it again", async ({
+  page,
+  preview,
+}) => {
+  const whole = { ratio: 0.99 };
+  await preview.open(pdfPath(UNREVISED_ID, 2));
+  await clipWithNote(page, "turned");
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByTestId("pdf-page:2")).toBeInViewport(whole);
+
+  await openClip(page, preview);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page.getByTestId("ink-surface")).toHaveCSS("width", "390px");
+  await button(page, "Back").click();
+  await expect(page.getByTestId("clip-card")).toBeInViewport(whole);
 });
 
 test("the outline and find lead to their pages", async ({ page, preview }) => {

@@ -15,6 +15,7 @@ export async function follow(page, preview, ...subjects) {
     await page.getByTestId(`subject:${subject}`).click();
   }
   await button(page, "Done").click();
+  await expect(page).toHaveURL(`${preview.origin}/`);
 }
 
 /** From the feed to the first page of that row's PDF. */
