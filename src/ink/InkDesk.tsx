@@ -77,16 +77,18 @@ export function InkDesk({
       onPointerLeave={on("up")}
     >
       <Stack.Screen options={{ gestureEnabled: false }} />
+      <View style={[surfaces.page, placedAt(bounds)]}>
+        <PageImage uri={uri} label={`Clipped page ${pageNumber}`} />
+      </View>
+      <InkLayer bounds={bounds}>
+        {session && <SessionStrokes session={session} width={pageWidth} height={pageHeight} />}
+      </InkLayer>
+      <InkLayer bounds={bounds}>
+        <LiveStroke live={desk.live} page={page} />
+      </InkLayer>
+      {/* Above the ink, so that finding a pointer's target never goes through the strokes. */}
       <View collapsable={false} style={styles.glass} onPointerDown={on("down")}>
-        <View testID="ink-surface" style={[surfaces.page, placedAt(bounds)]}>
-          <PageImage uri={uri} label={`Clipped page ${pageNumber}`} />
-        </View>
-        <InkLayer bounds={bounds}>
-          {session && <SessionStrokes session={session} width={pageWidth} height={pageHeight} />}
-        </InkLayer>
-        <InkLayer bounds={bounds}>
-          <LiveStroke live={desk.live} page={page} />
-        </InkLayer>
+        <View testID="ink-surface" style={placedAt(bounds)} />
       </View>
       {writing && session ? (
         <EditorControls desk={desk} session={session} scale={view.scale} onZoom={handles.zoom} />
