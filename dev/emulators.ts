@@ -46,7 +46,7 @@ function writeProject(config: typeof firebaseConfig): string {
 }
 
 /** Returns at once with the ports. `ready` rejects with the CLI's output if the emulators do not start. */
-export async function startEmulators(): Promise<{
+export async function startEmulators(portShift = 0): Promise<{
   ports: EmulatorPorts;
   ready: Promise<void>;
   stop(): Promise<void>;
@@ -54,7 +54,9 @@ export async function startEmulators(): Promise<{
   const config = structuredClone(firebaseConfig);
   for (const emulator of Object.values(config.emulators))
     if (typeof emulator === "object" && "port" in emulator)
-      emulator.port = await freePort(emulator.port);
+      emulator.port = await freePort(emulator.port + portShift);
+  const { auth, firestore, functions } = config.emulators;
+  firestore.websocketPort = await freePort(firestore.websocketPort + portShift);
   const folder = writeProject(config);
   const stopping = new AbortController();
   let ended: Promise<unknown> = Promise.resolve();
@@ -98,7 +100,6 @@ export async function startEmulators(): Promise<{
     rmSync(folder, { recursive: true, force: true });
   }
 
-  const { auth, firestore, functions } = config.emulators;
   return {
     ports: { auth: auth.port, firestore: firestore.port, functions: functions.port },
     ready: launch(),
