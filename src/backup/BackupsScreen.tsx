@@ -10,7 +10,6 @@ import { ListRow } from "../components/ListRow";
 import { ProgressBar } from "../components/ProgressBar";
 import { Screen, ScreenScroll } from "../components/Screen";
 import { Sheet } from "../components/Sheet";
-import { Text } from "../components/Text";
 import { TopBar } from "../components/TopBar";
 import { goBack } from "../hooks/goBack";
 import { useAction } from "../hooks/useAction";
@@ -20,7 +19,7 @@ import { countOf } from "../model/wording";
 import { backupWork } from "./backupWork";
 import { describeContents, type Manifest } from "./manifest";
 import { RestoreChoices } from "./RestoreChoices";
-import { useBackupSummary } from "./useBackupSummary";
+import { ON_DEVICE_ONLY, useBackupSummary } from "./useBackupSummary";
 import { useRestoring } from "./useRestoring";
 
 function describeOffer(manifest: Manifest): string {
@@ -33,12 +32,13 @@ function describeOffer(manifest: Manifest): string {
 export function BackupsScreen(): ReactElement {
   const work = backupWork(useRuntime());
   const { activity, failure, omission } = useStore(work.state);
-  const { copies, last, where } = useBackupSummary();
+  const { copies, last } = useBackupSummary();
   const { offer, problem, choose, answer, ...restoring } = useRestoring();
   const [listing, setListing] = useState(false);
   const backUp = useAction(work.backUpNow);
   const saveCopy = useAction(work.saveCopy);
-  const busy = activity !== null || restoring.busy || saveCopy.busy;
+  // An automatic backup can start under a finger, so it neither disables nor moves the controls. A tap waits its turn.
+  const busy = activity?.label === "Restoring" || backUp.busy || restoring.busy || saveCopy.busy;
 
   function chooseListed(copyId: string | null): void {
     setListing(false);
@@ -52,18 +52,15 @@ export function BackupsScreen(): ReactElement {
         <Card>
           <ListRow
             icon="clock"
-            title={last}
+            title={activity ? `${activity.label}… ${activity.percent}%` : last}
             detail="Your library is backed up once a day, and the last 7 copies are kept."
           />
-          {where !== null && (
-            <ListRow
-              icon="smartphone"
-              title={where}
-              detail="Deleting the app or losing the device loses these copies. Save one to Files to keep it safe."
-            />
-          )}
+          <ListRow
+            icon="smartphone"
+            title={ON_DEVICE_ONLY}
+            detail="Deleting the app or losing the device loses these copies. Save one to Files to keep it safe."
+          />
         </Card>
-        <RecordStatus />
         {failure !== null && !busy && (
           <Banner
             tone="danger"
@@ -81,12 +78,6 @@ export function BackupsScreen(): ReactElement {
               detail="Your library is unchanged."
             />
           </Card>
-        )}
-        {activity && (
-          <>
-            <Text variant="label" tone="second">{`${activity.label}… ${activity.percent}%`}</Text>
-            <ProgressBar label={activity.label} fraction={activity.percent / 100} />
-          </>
         )}
         <Button kind="primary" label="Back up now" disabled={busy} onPress={backUp.run} />
         <Card>
@@ -109,6 +100,8 @@ export function BackupsScreen(): ReactElement {
             onPress={() => choose(null)}
           />
         </Card>
+        {activity && <ProgressBar label={activity.label} fraction={activity.percent / 100} />}
+        <RecordStatus />
       </ScreenScroll>
       <Sheet open={listing} title="Choose a backup" onClose={() => setListing(false)}>
         <RestoreChoices copies={copies} onChoose={chooseListed} />

@@ -13,8 +13,9 @@ import type { Archive } from "./openArchive";
 import { restoreArchive } from "./restore";
 import type { OnProgress } from "./writeArchive";
 
+type Label = "Backing up" | "Restoring";
 type WorkState = {
-  activity: { label: string; percent: number } | null;
+  activity: { label: Label; percent: number } | null;
   failure: string | null;
   /** What the last backup had to leave out. */
   omission: string | null;
@@ -27,7 +28,7 @@ export const backupWork = perRuntime((runtime) => {
   const inTurn = takingTurns();
 
   function perform<Result>(
-    label: string,
+    label: Label,
     work: (onProgress: OnProgress) => Promise<Result>,
   ): Promise<Result> {
     function show(fraction: number): void {

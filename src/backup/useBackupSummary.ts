@@ -6,6 +6,8 @@ import { formatInstant } from "../model/day";
 import { backupWork } from "./backupWork";
 import { type Copy, listCopies } from "./copies";
 
+export const ON_DEVICE_ONLY = "On this device only";
+
 export function useBackupSummary(): {
   copies: Copy[];
   last: string;
@@ -24,7 +26,7 @@ export function useBackupSummary(): {
   return {
     copies: data ?? [],
     last: newest ? `Last backup ${formatInstant(newest.createdAt)}` : without,
-    where: newest ? "On this device only" : null,
+    where: newest ? ON_DEVICE_ONLY : null,
     failed,
   };
 }

@@ -1,5 +1,6 @@
 import { strToU8, zipSync } from "fflate";
 
+import { BACKUPS_PATH } from "../../dev/previewSettings";
 import { oldStyleId } from "../../dev/samples/papers";
 import { emulatorPorts, freshLogin } from "../support/emulators";
 import { expect, test } from "./support/fixtures";
@@ -137,6 +138,23 @@ test("acceptance 11: a file with a higher schema version is refused and the libr
   await expect(text(page, "Update the app to restore this backup")).toBeVisible();
   await preview.open("/library");
   await expect(page.getByTestId("bundle-row")).toContainText("Mine");
+});
+
+test("a tap made while the automatic backup runs is not lost", async ({ page, preview }) => {
+  let letItFinish;
+  const finishing = new Promise((resolve) => (letItFinish = resolve));
+  await page.route(`**${BACKUPS_PATH}/backup-*`, (route) => finishing.then(() => route.continue()));
+  await preview.open("/library");
+  await newBundle(page, "Mine");
+  await preview.open("/backups");
+  await expect(text(page, "Backing up…")).toBeVisible();
+
+  await button(page, "Restore").hover();
+  await page.mouse.down();
+  letItFinish();
+  await expect(text(page, "Last backup")).toBeVisible();
+  await page.mouse.up();
+  await expect(page.getByTestId("backup-choice").first()).toBeVisible();
 });
 
 test("a sign-in error shows in the Account row; Google signs in; and an account can be deleted", async ({
