@@ -26,7 +26,8 @@ function readFilesEnding(folder: string, ending: string): string[] {
 
 function checkBundles(): void {
   // Hermes's compiler is published only for x64 Linux, among Linuxes.
-  const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+  const lacksCompiler = process.platform === "linux" && process.arch !== "x64";
+  const bytecode = lacksCompiler || process.argv.includes("--no-bytecode") ? ["--no-bytecode"] : [];
   expo(
     ROOT,
     "export",
