@@ -28,9 +28,9 @@ async function listSpares({ backupStore, files }: Runtime): Promise<Spares> {
   return spares;
 }
 
-/** Reads clip images for one backup. A missing or cut file is mended from a stored copy; null if none has it. */
+/** Reads clip images for one backup. A missing or damaged file is mended from a stored copy; null if none has it. */
 export function imageReader(runtime: Runtime): (image: StoredImage) => Promise<Uint8Array | null> {
-  const { db, files } = runtime;
+  const { db, files, sha256 } = runtime;
   let spares: Spares | undefined;
 
   async function mend(image: StoredImage): Promise<Uint8Array | null> {
@@ -51,6 +51,7 @@ export function imageReader(runtime: Runtime): (image: StoredImage) => Promise<U
       .catch(async (error) =>
         (await files.size(image.path)) === null ? null : Promise.reject(error),
       );
-    return bytes?.length === image.size ? bytes : mend(image);
+    // A restore refuses the whole backup over one bad image, so none may go in unchecked.
+    return bytes && (await sha256(bytes)) === image.sha256 ? bytes : mend(image);
   };
 }

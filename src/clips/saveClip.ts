@@ -1,10 +1,11 @@
 import { deleteClipRows, insertClip } from "../db/repositories/clips";
-import { imagePath, insertImage } from "../db/repositories/images";
+import { insertImage } from "../db/repositories/images";
 import { findPaper } from "../db/repositories/papers";
 import type { Clip, ClippedPage, PageCapture } from "../model/clip";
 import { completePaper } from "../paper/completePaper";
 import { commitWithFiles } from "../runtime/commitWithFiles";
 import type { Runtime } from "../runtime/runtime";
+import { describeImage } from "./describeImage";
 
 export async function saveClip(
   runtime: Runtime,
@@ -16,13 +17,15 @@ export async function saveClip(
   if (!(await findPaper(db, page.arxivId)))
     await completePaper(runtime, page.arxivId, { urgency: "tapped" });
 
+  const imageRow = await describeImage(runtime, image);
+  const thumbnailRow = await describeImage(runtime, thumbnail);
   const clip: Clip = {
     ...page,
     id: newId(),
     pageWidth: width,
     pageHeight: height,
-    pageImagePath: imagePath(newId()),
-    thumbnailPath: imagePath(newId()),
+    pageImagePath: imageRow.path,
+    thumbnailPath: thumbnailRow.path,
     note: "",
     overlongNote: null,
     createdAt: clock.now(),
@@ -35,8 +38,8 @@ export async function saveClip(
       await files.write(clip.thumbnailPath, thumbnail);
     },
     async commit(sql) {
-      await insertImage(sql, clip.pageImagePath, image);
-      await insertImage(sql, clip.thumbnailPath, thumbnail);
+      await insertImage(sql, imageRow);
+      await insertImage(sql, thumbnailRow);
       await insertClip(sql, clip, text);
     },
   });

@@ -4,8 +4,8 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { PixelRatio, View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
+import { describeImage } from "../clips/describeImage";
 import { PageImage } from "../components/PageImage";
-import { imagePath } from "../db/repositories/images";
 import { readInk } from "../db/repositories/ink";
 import {
   listStaleThumbnails,
@@ -67,11 +67,11 @@ function Sitting({
     const bytes = bytesOfDataUri(
       await captureRef(subject, { format: "jpg", quality: 0.8, result: "data-uri" }),
     );
-    const path = imagePath(runtime.newId());
+    const image = await describeImage(runtime, bytes);
     await commitWithFiles(runtime, {
-      adds: [path],
-      write: () => runtime.files.write(path, bytes),
-      commit: (sql) => replaceThumbnail(sql, clip, path, bytes),
+      adds: [image.path],
+      write: () => runtime.files.write(image.path, bytes),
+      commit: (sql) => replaceThumbnail(sql, clip, image),
     });
   }, onFailure);
 

@@ -33,6 +33,8 @@ export type Services = {
   network: Network;
   clock: Clock;
   newId(): string;
+  /** In base 64. It runs in native code, so it is far quicker than a CRC in JavaScript. */
+  sha256(bytes: Uint8Array): Promise<string>;
   sharing: Sharing;
   /** Opens an address outside the app. */
   openLink(url: string): Promise<unknown>;

@@ -46,6 +46,32 @@ test("an image that no copy has is named, and all else is backed up and restores
   assert.deepEqual(await libraryOf(restored), before);
 });
 
+test("an image damaged at its full size is mended or left out, so the backup still restores", async () => {
+  async function flipBit({ files }, path) {
+    await files.write(
+      path,
+      (await files.read(path)).map((byte, at) => (at === 0 ? byte ^ 1 : byte)),
+    );
+  }
+  const device = await deviceWith();
+  const before = await libraryOf(device);
+  const [clip] = await clipsOf(device);
+  await backUp(device);
+  await flipBit(device, clip.pageImagePath);
+  const mended = await restoreZip(await offlineRuntime(), await zipOf(device));
+  assert.deepEqual(await libraryOf(mended), before);
+  assert.deepEqual(await libraryOf(device), before);
+
+  await device.files.remove("backups");
+  await flipBit(device, clip.pageImagePath);
+  assert.deepEqual((await backUp(device)).lostImages, [clip.pageImagePath]);
+  const rest = await restoreZip(await offlineRuntime(), await zipOf(device));
+  assert.deepEqual(
+    (await clipsOf(rest)).map(({ id, note }) => [id, note]),
+    (await clipsOf(device)).map(({ id, note }) => [id, note]),
+  );
+});
+
 test("a library that has lost its images can be replaced from a saved file", async () => {
   const other = await deviceWith({ bundles: ["Saved"] });
   const device = await deviceWith();

@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { deviceBackupStore } from "../../src/storage/deviceBackupStore";
@@ -55,6 +55,7 @@ export async function memoryServices(overrides = {}) {
     },
     clock: virtualClock(),
     newId: randomUUID,
+    sha256: async (bytes) => createHash("sha256").update(bytes).digest("base64"),
     thump() {},
     deviceName: "Test device",
     backupStore: deviceBackupStore(files),

@@ -1,9 +1,10 @@
 export const clips = [
-  // An image never changes, so backups reuse the checksum taken when it was written.
+  // An image never changes, so backups reuse the checksums taken when it was written.
   `CREATE TABLE images (
     path TEXT PRIMARY KEY NOT NULL,
     size INTEGER NOT NULL,
-    crc32 INTEGER NOT NULL
+    crc32 INTEGER NOT NULL,
+    sha256 TEXT NOT NULL
   ) STRICT`,
   `CREATE TABLE clips (
     seq INTEGER PRIMARY KEY,

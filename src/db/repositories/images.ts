@@ -1,11 +1,12 @@
-import { type Fingerprint, fingerprintOf } from "../../storage/checksum";
+import type { Fingerprint } from "../../storage/checksum";
 import type { Sql } from "../database";
+
+export type StoredImage = Fingerprint & { path: string; sha256: string };
 
 export const imagePath = (id: string): string => `clips/${id}.jpg`;
 
-export function insertImage(sql: Sql, path: string, bytes: Uint8Array): Promise<void> {
-  const { size, crc32 } = fingerprintOf(bytes);
-  return sql.run("INSERT INTO images (path, size, crc32) VALUES (?, ?, ?)", [path, size, crc32]);
+export function insertImage(sql: Sql, { path, size, crc32, sha256 }: StoredImage): Promise<void> {
+  return sql.run("INSERT INTO images VALUES (?, ?, ?, ?)", [path, size, crc32, sha256]);
 }
 
 export function deleteImages(sql: Sql, paths: string[]): Promise<void> {
@@ -20,10 +21,8 @@ export async function sumImageBytes(sql: Sql): Promise<number> {
   );
 }
 
-export type StoredImage = Fingerprint & { path: string };
-
 export function listImages(sql: Sql): Promise<StoredImage[]> {
-  return sql.all("SELECT path, size, crc32 FROM images");
+  return sql.all("SELECT path, size, crc32, sha256 FROM images");
 }
 
 /** Takes [from, to] pairs. The clips follow their images. */

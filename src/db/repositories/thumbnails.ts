@@ -1,7 +1,7 @@
 import type { Clip } from "../../model/clip";
 import type { Sql } from "../database";
 import { CLIP_COLUMNS } from "./clips";
-import { deleteImages, insertImage } from "./images";
+import { deleteImages, insertImage, type StoredImage } from "./images";
 
 /** A clip whose ink has changed since its thumbnail was made. `revision` rises with each change. */
 export type StaleThumbnail = Clip & { revision: number };
@@ -23,16 +23,15 @@ export function listStaleThumbnails(sql: Sql): Promise<StaleThumbnail[]> {
 export async function replaceThumbnail(
   sql: Sql,
   stale: StaleThumbnail,
-  path: string,
-  bytes: Uint8Array,
+  image: StoredImage,
 ): Promise<string[]> {
   const unchanged = (await listStaleThumbnails(sql)).some(
     ({ thumbnailPath, revision }) =>
       thumbnailPath === stale.thumbnailPath && revision === stale.revision,
   );
-  if (!unchanged) return [path];
-  await insertImage(sql, path, bytes);
-  await sql.run("UPDATE clips SET thumbnail_path = ? WHERE id = ?", [path, stale.id]);
+  if (!unchanged) return [image.path];
+  await insertImage(sql, image);
+  await sql.run("UPDATE clips SET thumbnail_path = ? WHERE id = ?", [image.path, stale.id]);
   await sql.run("DELETE FROM stale_thumbnails WHERE clip_id = ?", [stale.id]);
   await deleteImages(sql, [stale.thumbnailPath]);
   return [stale.thumbnailPath];
