@@ -35,7 +35,7 @@ export function ClipFilters({ filter, total, onChange }: Props): ReactElement {
   return (
     <View style={[surfaces.column, { gap: space.xs, paddingBottom: space.xs }]}>
       <SearchField
-        label="Search notes and page text"
+        label="Search notes and pages"
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
       />
